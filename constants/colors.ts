@@ -1,0 +1,28 @@
+export const colors = {
+  canvas: '#0A0A0A',
+  card: '#111111',
+  border: '#1C1C1C',
+  input: '#181818',
+  raised: '#1F1F23',
+  track: '#2C2C2C',
+  text: '#FFFFFF',
+  muted: '#949494',
+  green: '#4ADE80',
+  onGreen: '#000000',
+  amber: '#E6A000',
+  red: '#FF5555',
+  flame: '#FB923C',
+  greenTint: 'rgba(74, 222, 128, 0.13)',
+  greenGlow: 'rgba(74, 222, 128, 0.32)',
+  greenClear: 'rgba(74, 222, 128, 0)',
+  amberTint: 'rgba(230, 160, 0, 0.14)',
+  redTint: 'rgba(255, 85, 85, 0.12)',
+  flameTint: 'rgba(251, 146, 60, 0.13)',
+  outline: 'rgba(255, 255, 255, 0.1)',
+  wash: 'rgba(255, 255, 255, 0.035)',
+  clear: 'rgba(255, 255, 255, 0)',
+  glass: 'rgba(20, 20, 20, 0.86)',
+  scrim: 'rgba(0, 0, 0, 0.62)',
+} as const;
+
+export type ColorName = keyof typeof colors;
