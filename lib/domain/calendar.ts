@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+import { FIRST_YEAR, LAST_YEAR } from './limits';
+import type { Instant } from './records';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A date in the device's zone, counted from 1 January 1970. The next date is always `day + 1`. */
+export type Day = number;
+
+export function dayOf(instant: Instant): Day {
+  const date = new Date(instant);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY;
+}
+
+export const startOfDay = (day: Day): Instant => new Date(1970, 0, 1 + day).getTime();
+
+export const endOfDay = (day: Day): Instant => startOfDay(day + 1) - 1;
+
+/** A time that a clock change skips moves forward by the gap; a repeated one is its first occurrence. */
+export function atWallTime(day: Day, time: string): Instant {
+  return new Date(1970, 0, 1 + day, Number(time.slice(0, 2)), Number(time.slice(3))).getTime();
+}
+
+/** 0 is Sunday. Day 0 was a Thursday. */
+export const weekdayOf = (day: Day) => (day + 4) % 7;
+
+export const floorToMinute = (instant: Instant): Instant => instant - (instant % MINUTE);
+
+export const isoDate = (instant: Instant) => dayjs(instant).format('YYYY-MM-DD');
+
+export const wallTime = (instant: Instant) => dayjs(instant).format('HH:mm');
+
+export type Period = 'week' | 'month' | 'year';
+
+export function periodAround(now: Instant, period: Period, firstWeekday: number): { first: Day; last: Day } {
+  if (period !== 'week') {
+    return { first: dayOf(+dayjs(now).startOf(period)), last: dayOf(+dayjs(now).endOf(period)) };
+  }
+  const first = dayOf(now) - ((dayjs(now).day() - firstWeekday + 7) % 7);
+  return { first, last: first + 6 };
+}
+
+/** A half-typed date arrives as NaN, and a two-digit year as the first century. */
+export const isUsableInstant = (instant: Instant) =>
+  instant >= Date.UTC(FIRST_YEAR, 0) && instant < Date.UTC(LAST_YEAR + 1, 0);
+
+export const dateProblem = (instant: Instant) =>
+  isUsableInstant(instant) ? undefined : `Enter a complete date between ${FIRST_YEAR} and ${LAST_YEAR}.`;
