@@ -1,0 +1,30 @@
+import { createStore } from 'zustand/vanilla';
+import { DAY } from '@/lib/domain/calendar';
+import { currencyForRegion } from '@/lib/domain/currencies';
+import { createFormat } from '@/lib/domain/format';
+import { readRegionalSettings, type RegionalSettings } from './region';
+
+const MONDAY = 1;
+
+const localeFrom = (settings: RegionalSettings) => ({
+  signature: JSON.stringify(settings),
+  format: createFormat(settings.languageTag, settings.uses24HourClock),
+  firstWeekday: settings.firstWeekday ?? MONDAY,
+  homeCurrency: currencyForRegion(settings.region),
+});
+
+export const localeStore = createStore(() => localeFrom(readRegionalSettings()));
+
+/** Hermes keeps 32 ranges of UTC offsets across a zone change (facebook/hermes#1751). This pushes them out. */
+function forgetCachedOffsets(): void {
+  for (let step = 80; step >= 0; step--) new Date(Date.now() + step * 60 * DAY).getHours();
+}
+
+/** Reads the device's zone and locale again, and says whether they changed. */
+export function refreshLocale(): boolean {
+  const settings = readRegionalSettings();
+  if (JSON.stringify(settings) === localeStore.getState().signature) return false;
+  forgetCachedOffsets();
+  localeStore.setState(localeFrom(settings));
+  return true;
+}
