@@ -1,0 +1,1 @@
+export { MilestoneSheet as default } from '@/components/milestones/MilestoneSheet';

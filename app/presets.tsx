@@ -1,0 +1,1 @@
+export { PresetsEditor as default } from '@/components/settings/PresetsEditor';

@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import type { DrawingProps } from './shapes';
+
+/** Shows the same shapes until Skia's 8 MB have loaded, and for good where it cannot run. */
+function SvgDrawing({ width, height, shapes }: DrawingProps) {
+  return (
+    <svg aria-hidden width={width} height={height}>
+      {shapes.map(({ path, color, strokeWidth, dashes }, index) => (
+        <path
+          key={index}
+          d={path}
+          fill={strokeWidth ? 'none' : color}
+          stroke={color}
+          strokeWidth={strokeWidth ?? 0}
+          strokeLinecap="round"
+          strokeDasharray={dashes?.join(' ')}
+        />
+      ))}
+    </svg>
+  );
+}
+
+const useRenderer = create<{ Renderer: ComponentType<DrawingProps> }>(() => ({ Renderer: SvgDrawing }));
+
+async function switchToSkia(): Promise<void> {
+  // Skia throws without WebGL, and stalls the page where WebGL is emulated in software.
+  if (!document.createElement('canvas').getContext('webgl2', { failIfMajorPerformanceCaveat: true })) return;
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+  useRenderer.setState({ Renderer: (await import('./SkiaDrawing')).SkiaDrawing });
+}
+
+const AFTER_FIRST_FIGURES = 500;
+let loading: ReturnType<typeof setTimeout> | undefined;
+
+function loadSkiaOnce(): void {
+  loading ??= setTimeout(() => switchToSkia().catch(() => {}), AFTER_FIRST_FIGURES);
+}
+
+export function Drawing(props: DrawingProps) {
+  const { Renderer } = useRenderer();
+  useEffect(() => loadSkiaOnce(), []);
+  return <Renderer {...props} />;
+}

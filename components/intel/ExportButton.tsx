@@ -1,0 +1,23 @@
+import Share from 'lucide-react-native/icons/share';
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/Toast';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useTracker';
+
+export function ExportButton() {
+  const { dataFiles } = useServices();
+  const { busy, run } = useAction();
+  const exportCsv = () => run(dataFiles.exportCsv, () => showToast('Export failed, try again', 'failure'));
+
+  return (
+    <Button
+      large
+      testID="export-csv"
+      look="secondary"
+      label="Export CSV"
+      glyph={Share}
+      busy={busy}
+      onPress={exportCsv}
+    />
+  );
+}

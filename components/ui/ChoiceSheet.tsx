@@ -1,0 +1,78 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { corner, space } from '@/constants/layout';
+import { Icon } from './Icon';
+import { rowStyles } from './Row';
+import { PickerSheet, sheetStyles } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChoiceSheetProps<Value> {
+  title: string;
+  choices: readonly { value: Value; label: string; hint?: string; testID?: string }[];
+  chosen: Value;
+  onChoose: (value: Value) => void;
+  onClose: () => void;
+  search?: ReactNode;
+}
+
+export function ChoiceSheet<Value>({
+  title,
+  choices,
+  chosen,
+  onChoose,
+  onClose,
+  search,
+}: ChoiceSheetProps<Value>) {
+  function choose(value: Value) {
+    onClose();
+    onChoose(value);
+  }
+
+  return (
+    <PickerSheet title={title} onClose={onClose} tall={search !== undefined}>
+      <View style={sheetStyles.body}>{search}</View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[sheetStyles.body, styles.list]}>
+        {choices.length === 0 && <Text color="muted">Nothing matches. Try another word.</Text>}
+        {choices.map(({ value, label, hint, testID }) => (
+          <Touchable
+            key={label}
+            testID={testID}
+            role="radio"
+            aria-checked={value === chosen}
+            onPress={() => choose(value)}
+            style={[styles.choice, value === chosen && styles.chosen]}
+          >
+            <View style={rowStyles.words}>
+              <Text variant="strong">{label}</Text>
+              {hint !== undefined && (
+                <Text variant="meta" color="muted">
+                  {hint}
+                </Text>
+              )}
+            </View>
+            {value === chosen && <Icon glyph={Check} color="green" bold />}
+          </Touchable>
+        ))}
+      </ScrollView>
+    </PickerSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  choice: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: corner.key,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  chosen: { borderColor: colors.green },
+});

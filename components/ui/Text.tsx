@@ -1,0 +1,23 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { type ColorName, colors } from '@/constants/colors';
+import { typeScale } from '@/constants/type';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+  return <NativeText {...props} style={[variants[variant], tones[color], style]} />;
+}
+
+const variants = StyleSheet.create(typeScale);
+// Shrinking lets a long word or figure wrap inside a row instead of leaving it.
+const tones = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [
+      name,
+      { color, flexShrink: 1, minWidth: 0, maxWidth: '100%' as const },
+    ]),
+  ),
+);

@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+
+/** A screen opened by a link may have nothing beneath it. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** Closes whatever covers the tabs, and shows one of them. */
+export const goToTab = (tab: '/' | '/intel') =>
+  router.canDismiss() ? router.dismissTo(tab) : router.navigate(tab);
