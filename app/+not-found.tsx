@@ -1,7 +1,7 @@
-import { Redirect } from 'expo-router';
+import { LeaveScreen } from '@/components/ui/LeaveScreen';
 import { useTrackerState } from '@/hooks/useTracker';
 import { currentMission } from '@/lib/domain/books';
 
 export default function NotFound() {
-  return <Redirect href={useTrackerState(currentMission) ? '/' : '/onboarding'} />;
+  return <LeaveScreen to={useTrackerState(currentMission) ? '/' : '/onboarding'} />;
 }

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Celebration } from '@/components/milestones/Celebration';
-import { goBack } from '@/components/ui/navigation';
+import { LeaveScreen } from '@/components/ui/LeaveScreen';
 import { useTracker } from '@/hooks/useTracker';
 import { awaitsCelebration } from '@/lib/domain/milestones';
 
@@ -9,9 +9,5 @@ export default function CelebrationScreen() {
   // Read once: showing it marks it celebrated.
   const [milestone] = useState(() => store.getState().milestones.find(awaitsCelebration));
 
-  useEffect(() => {
-    if (!milestone) goBack();
-  }, [milestone]);
-
-  return milestone && <Celebration milestone={milestone} />;
+  return milestone ? <Celebration milestone={milestone} /> : <LeaveScreen />;
 }

@@ -62,12 +62,12 @@ const styles = StyleSheet.create({
   key: {
     flexBasis: '30%',
     flexGrow: 1,
-    height: 52,
+    minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.key,
     backgroundColor: colors.raised,
   },
-  compactKey: { height: TOUCH_TARGET },
+  compactKey: { minHeight: TOUCH_TARGET },
   digit: { fontSize: 22, flexShrink: 0, userSelect: 'none' },
 });

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { goBack } from '@/components/ui/navigation';
+import { LeaveScreen } from '@/components/ui/LeaveScreen';
 import { useQuery } from '@/hooks/useQuery';
 import { useTracker } from '@/hooks/useTracker';
 import { EntrySheet } from './EntrySheet';
@@ -10,9 +9,6 @@ export function StoredEntrySheet({ id, purpose }: { id: string; purpose: keyof E
   const tracker = useTracker();
   const entry = useQuery(id, async () => (await tracker.findEntry(id)) ?? null);
 
-  useEffect(() => {
-    if (entry === null) goBack();
-  }, [entry]);
-
+  if (entry === null) return <LeaveScreen />;
   return entry && <EntrySheet key={entry.id} {...{ [purpose]: entry }} />;
 }

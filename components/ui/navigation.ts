@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 /** A screen opened by a link may have nothing beneath it. */
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+export const goBack = () => (router.canGoBack() ? router.back() : router.dismissTo('/'));
 
 /** Closes whatever covers the tabs, and shows one of them. */
 export const goToTab = (tab: '/' | '/intel') =>

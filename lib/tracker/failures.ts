@@ -1,7 +1,11 @@
 import { Refusal } from '@/lib/domain/refusal';
 
 const KNOWN_CAUSES: [RegExp, string][] = [
-  [/disk is full|QuotaExceeded|No space/i, 'Storage is full. Free some space, then try again.'],
+  // A browser reports a full disk as an I/O error.
+  [
+    /disk is full|disk I\/O|QuotaExceeded|No space/i,
+    'Storage is full or not responding. Free some space, then try again.',
+  ],
   [/NoModificationAllowed/, 'The app is open elsewhere. Close it in the other tab or window, then retry.'],
   [/not a database|malformed/, 'The data file is damaged and cannot be read. It has been left as it is.'],
 ];

@@ -61,7 +61,7 @@ test('acceptance 1 to 3: a mission, a preset, then a celebration that a relaunch
 test('a failed save keeps the form and its typing, and a double tap then stores one entry', async () => {
   await withMission();
   await launch();
-  const mend = failOn(device.sql, /INSERT INTO entries/);
+  const mend = failOn(device.sql, /INSERT INTO entries/, 'interrupted');
   await logPreset(5000);
   expect(id('toast')).toHaveTextContent(/Could not save/);
   expect(id('entry-amount')).toHaveDisplayValue('5000');

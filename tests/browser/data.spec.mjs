@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { backupOf } from '../support/generate.mjs';
+import { expect, test } from './fixtures.mjs';
+
+const sample = readFileSync('tests/fixtures/backup.json', 'utf8');
+const recordsOf = (text) => ({ ...JSON.parse(text), exportedAt: null });
+
+test('backup, delete all and restore gives the same records', async ({ app }) => {
+  await app.returnAt(JSON.parse(sample).exportedAt);
+  await app.restore(`\ufeff${sample.replaceAll('\n', '\r\n')}`);
+  await app.tap('tab-settings');
+  const { name, text } = await app.download('save-backup');
+  expect(name).toBe('income-backup-2027-03-05.json');
+
+  await app.deleteAll();
+  await app.restore(text);
+  await app.shows({ earned: 'UGX 265,000' });
+  await app.tap('tab-settings');
+  expect(recordsOf((await app.download('save-backup')).text)).toEqual(recordsOf(sample));
+});
+
+test('a bad file changes nothing, and a good one first offers to save what it would replace', async ({
+  app,
+}) => {
+  await app.startMission();
+  await app.log('7000', { note: 'only here' });
+  await app.tap('tab-settings');
+  await app.chooseFile(sample.slice(0, 500));
+  await expect(app.text('incomplete or damaged')).toBeVisible();
+
+  await app.chooseFile(sample);
+  await expect(app.text(/1 mission and 3 entries.*1 entry here is not in it/)).toBeVisible();
+  expect((await app.download('alternative')).text).toContain('only here');
+  await app.tap('confirm');
+  await app.tap('tab-history');
+  await expect(app.id('entry-row')).toHaveCount(3);
+});
+
+test('presets can be removed, changed, added and reordered', async ({ app, page }) => {
+  await app.startMission();
+  await app.tap('tab-settings');
+  await app.tap('edit-presets');
+  await expect(app.text('Add preset')).toBeHidden();
+  for (const position of [6, 5, 4, 3]) await app.press(`Remove preset ${position}`);
+  await page.getByRole('textbox', { name: 'Preset 1' }).fill('1,500');
+  await app.press('Add preset');
+  await page.keyboard.type('5000');
+  await app.tap('presets-save');
+  await expect(app.text('already have this preset')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Preset 3' }).fill('7 000');
+  await app.press('Move preset 3 up');
+  for (const id of ['presets-save', 'tab-home', 'log-income']) await app.tap(id);
+  await expect(app.id(/^preset-/)).toHaveText(['1,500', '7,000', '5,000']);
+});
+
+for (const [locale, span, chart, total] of [
+  ['en-GB', '4 Jan – 10 Jan', /: Mon UGX\s2, .* Sun UGX\s4$/, /UGX\s6$/],
+  ['en-US', 'Jan 10 – Jan 16', /: Sun UGX\s4, Mon UGX\s0, .* Sat UGX\s0$/, /UGX\s4$/],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test(`the week of Sunday 10 January 2027 is ${span}`, async ({ app, page }) => {
+      const noon = (day) => Date.UTC(2027, 0, day, 9);
+      await app.returnAt(noon(10));
+      await app.restore(
+        backupOf({
+          now: noon(10),
+          entries: [3, 4, 10].map((day, index) => ({ at: noon(day), amountMinor: 2 ** index })),
+        }),
+      );
+      await app.tap('tab-intel');
+
+      await expect(app.text(span)).toHaveCount(2);
+      await expect(app.id('week-chart')).toHaveAccessibleName(chart);
+      await app.shows({ 'source-row': total });
+      await page.getByRole('tab', { name: 'Month' }).click();
+      await app.shows({ 'source-row': 'Business 100%UGX 7' });
+    });
+  });
+}
