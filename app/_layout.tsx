@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { AutomaticNavigation } from '@/components/shell/AutomaticNavigation';
 import { Launch } from '@/components/shell/Launch';
+import { SheetWarmUp } from '@/components/shell/SheetWarmUp';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { colors } from '@/constants/colors';
 import { COLUMN_WIDTH } from '@/constants/layout';
@@ -44,6 +45,7 @@ function Routes() {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
+      <SheetWarmUp />
       {hasMission && <AutomaticNavigation />}
     </OverlayHost>
   );

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Source } from '@/lib/domain/records';
 import { searchTerms } from '@/lib/domain/search';
 import type { History } from '@/lib/tracker/queries';
@@ -7,7 +8,7 @@ import { useLocale } from './useLocale';
 import { useQuery } from './useQuery';
 import { useTracker, useTrackerState } from './useTracker';
 
-const FIRST_PAGE = 20;
+const SHORTEST_ROW = 66;
 const LATER_PAGES = 60;
 
 export function useHistory(query: string, source: Source | null) {
@@ -16,9 +17,10 @@ export function useHistory(query: string, source: Source | null) {
   const focused = useIsFocused();
   const revision = useTrackerState((state) => (focused ? state.revision : null));
 
+  const screenful = Math.ceil(useWindowDimensions().height / SHORTEST_ROW);
   const search = `${source} ${query}`;
-  const [depth, setDepth] = useState({ search, count: FIRST_PAGE });
-  if (depth.search !== search) setDepth({ search, count: FIRST_PAGE });
+  const [depth, setDepth] = useState({ search, count: screenful });
+  if (depth.search !== search || depth.count < screenful) setDepth({ search, count: screenful });
 
   // Scrolling adds a page to what is loaded. A change reloads to the same depth, which keeps the scroll position.
   const version = `${revision} ${signature} ${search}`;

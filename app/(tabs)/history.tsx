@@ -34,7 +34,7 @@ export default function HistoryScreen() {
       {history && (
         <HistoryList
           history={history}
-          onEndReached={loadMore}
+          onNearEnd={loadMore}
           bottomRoom={aboveBar + ADD_BUTTON_SIZE + space.md}
         />
       )}

@@ -1,6 +1,6 @@
-import type { ComponentType } from 'react';
-import { useEffect } from 'react';
+import { type ComponentType, useEffect } from 'react';
 import { create } from 'zustand';
+import { preload } from '@/lib/device/preload';
 import type { DrawingProps } from './shapes';
 
 /** Shows the same shapes until Skia's 8 MB have loaded, and for good where it cannot run. */
@@ -25,18 +25,17 @@ function SvgDrawing({ width, height, shapes }: DrawingProps) {
 const useRenderer = create<{ Renderer: ComponentType<DrawingProps> }>(() => ({ Renderer: SvgDrawing }));
 
 async function switchToSkia(): Promise<void> {
-  // Skia throws without WebGL, and stalls the page where WebGL is emulated in software.
-  if (!document.createElement('canvas').getContext('webgl2', { failIfMajorPerformanceCaveat: true })) return;
+  // Skia throws without WebGL.
+  if (!document.createElement('canvas').getContext('webgl2')) return;
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
   useRenderer.setState({ Renderer: (await import('./SkiaDrawing')).SkiaDrawing });
 }
 
-const AFTER_FIRST_FIGURES = 500;
-let loading: ReturnType<typeof setTimeout> | undefined;
+let loading: ReturnType<typeof preload> | undefined;
 
 function loadSkiaOnce(): void {
-  loading ??= setTimeout(() => switchToSkia().catch(() => {}), AFTER_FIRST_FIGURES);
+  loading ??= preload(switchToSkia);
 }
 
 export function Drawing(props: DrawingProps) {

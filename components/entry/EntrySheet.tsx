@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { Problem } from '@/components/ui/Field';
@@ -40,7 +40,7 @@ export function EntrySheet(props: EntryFormProps) {
     const subscription = Keyboard.addListener('keyboardDidHide', () => {
       setWritingNote(false);
       // Android hides its keyboard without a blur, and the next tap on the note must count as a focus.
-      Keyboard.dismiss();
+      if (Platform.OS === 'android') Keyboard.dismiss();
     });
     return () => subscription.remove();
   }, []);

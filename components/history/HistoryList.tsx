@@ -11,11 +11,11 @@ import { DayHeading } from './TotalsLine';
 
 interface HistoryListProps {
   history: History;
-  onEndReached: () => void;
+  onNearEnd: () => void;
   bottomRoom: number;
 }
 
-export function HistoryList({ history, onEndReached, bottomRoom }: HistoryListProps) {
+export function HistoryList({ history, onNearEnd, bottomRoom }: HistoryListProps) {
   const list = useRef<FlatList<HistoryRow>>(null);
   const search = JSON.stringify(history.filter);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
@@ -50,8 +50,12 @@ export function HistoryList({ history, onEndReached, bottomRoom }: HistoryListPr
       }
       initialNumToRender={11}
       windowSize={5}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={0.8}
+      // Keys by position let a search reuse the rows on screen instead of rebuilding them.
+      keyExtractor={(_, index) => String(index)}
+      // Not onEndReached, which would fetch and draw a second page after every keystroke.
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        if (contentOffset.y > Math.max(0, contentSize.height - 3 * layoutMeasurement.height)) onNearEnd();
+      }}
       // In a browser any scroll counts as a drag, and would take focus from the search box mid-word.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Ring } from '@/components/drawing/Ring';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
+import { Figure, widthInEms } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { CARD_PADDING, space } from '@/constants/layout';
 import { useMoney } from '@/hooks/useLocale';
@@ -11,13 +11,15 @@ export function ProgressCard() {
   const { mission, ledger, pace, todayMinor } = useProgress();
   const money = useMoney();
   const { width, fontScale } = useWindowDimensions();
+  // Figures too long to read beside the ring go beneath it.
+  const columnWidth = Math.max(116, 13 * widthInEms(money(mission.targetMinor))) * fontScale;
 
   return (
     <Card style={styles.card}>
       <Ring size={width < 360 ? 104 : 144} percent={pace.percent}>
         <Figure testID="percent" size={28} centered>{`${pace.percent}%`}</Figure>
       </Ring>
-      <View style={[styles.figures, { flexBasis: 116 * fontScale }]}>
+      <View style={[styles.figures, { flexBasis: columnWidth }]}>
         <View>
           <Text variant="label" color="muted">
             Earned
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: CARD_PADDING,
   },
-  figures: { flexGrow: 1, gap: space.lg },
+  figures: { flexGrow: 1, flexShrink: 1, gap: space.lg },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
+import { Figure, widthInEms } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useFormat, useMoney } from '@/hooks/useLocale';
@@ -9,6 +9,8 @@ import { startOfDay } from '@/lib/domain/calendar';
 import type { Format } from '@/lib/domain/format';
 import { type Projection, statisticsOf } from '@/lib/domain/statistics';
 import { counted } from '@/lib/domain/text';
+
+const WIDEST_IN_A_HALF_TILE = 9.5;
 
 function projectionText(projection: Projection, format: Format): string {
   if (projection === null) return '—';
@@ -29,7 +31,7 @@ function Tile({
 }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <Card style={[styles.tile, fontScale > 1.4 && styles.wide]}>
+    <Card style={[styles.tile, widthInEms(value) * fontScale > WIDEST_IN_A_HALF_TILE && styles.wide]}>
       <Text variant="meta" color="muted">
         {label}
       </Text>

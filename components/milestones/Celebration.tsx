@@ -1,6 +1,6 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Ring } from '@/components/drawing/Ring';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
@@ -22,6 +22,7 @@ export function Celebration({ milestone }: { milestone: Milestone }) {
   const tracker = useTracker();
   const { mission, pace } = useProgress();
   const money = useMoney();
+  const { height } = useWindowDimensions();
   const drawn = useEased(1, durations.celebration, 0);
 
   useEffect(() => {
@@ -35,7 +36,7 @@ export function Celebration({ milestone }: { milestone: Milestone }) {
       footer={<Button large testID="celebration-continue" label="Continue" onPress={() => goToTab('/')} />}
     >
       <View testID="celebration" role="alert" style={styles.stage}>
-        <Ring size={200} percent={pace.percent} drawn={drawn}>
+        <Ring size={Math.min(210, height / 4)} percent={pace.percent} drawn={drawn}>
           <Icon glyph={Trophy} size={64} color="green" />
         </Ring>
         <View style={styles.words}>

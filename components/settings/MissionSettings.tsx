@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Timer from 'lucide-react-native/icons/timer';
 import { Card, Section } from '@/components/ui/Card';
 import { ActionRow } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/useLocale';
 import { useMission, useTrackerState } from '@/hooks/useTracker';
 
 export function MissionSettings() {
-  const { name, targetMinor, currency, deadlineAt } = useMission();
+  const { name, targetMinor, currency, deadlineAt, status } = useMission();
   const presets = useTrackerState((state) => state.presets);
   const format = useFormat();
 
@@ -22,6 +23,14 @@ export function MissionSettings() {
           hint={`${name} · ${format.money(targetMinor, currency)} by ${format.date(deadlineAt)}`}
           onPress={() => router.navigate('/mission/edit')}
         />
+        {status === 'missed' && (
+          <ActionRow
+            glyph={Timer}
+            label="Extend deadline"
+            hint="Makes this mission active again"
+            onPress={() => router.navigate('/mission/edit?extend=1')}
+          />
+        )}
         <ActionRow
           testID="edit-presets"
           glyph={Coins}

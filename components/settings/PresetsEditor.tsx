@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { fieldStyles, Input, Problem } from '@/components/ui/Field';
@@ -22,6 +22,7 @@ export function PresetsEditor() {
   const tracker = useTracker();
   const { currency } = useMission();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { run } = useAction();
   const [stored] = useState(() =>
     tracker.store
@@ -71,7 +72,7 @@ export function PresetsEditor() {
                 onChangeText={(text) =>
                   setRows(rows.map((other) => (other === row ? { ...row, text } : other)))
                 }
-                style={[fieldStyles.box, styles.input]}
+                style={[fieldStyles.box, styles.input, row.text.length * fontScale > 9 && styles.ownLine]}
               />
               <IconButton
                 look="bare"
@@ -113,6 +114,7 @@ export function PresetsEditor() {
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
   preset: { gap: space.xs },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
   input: { flex: 1, minWidth: 0 },
+  ownLine: { minWidth: '100%' },
 });

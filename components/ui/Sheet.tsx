@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
@@ -14,8 +13,8 @@ import { goBack } from './navigation';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
-const DISMISS_DISTANCE = 100;
-const DISMISS_SPEED = 900;
+// Neither launch nor a sheet's first frame waits for the gesture library, and a sheet works without it.
+const DragZone = lazy(() => import('./DragZone').catch(() => ({ default: () => <></> })));
 
 interface SheetProps {
   title: string;
@@ -33,50 +32,43 @@ function Sheet({ title, onClose, actions, tall, children }: SheetProps) {
   const offset = useEased(0, durations.sheet, height / 2);
   const lowered = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
-  const tapOutside = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(() => onClose());
-  const drag = Gesture.Pan()
-    .withTestId('sheet-drag')
-    .runOnJS(true)
-    .activeOffsetY(space.sm)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      // It springs back either way, since a form may ask to stay open.
-      offset.set(easeTo(0, durations.sheet));
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_SPEED) onClose();
-    });
+  function release(dismissed: boolean) {
+    // It springs back either way, since a form may ask to stay open.
+    offset.set(easeTo(0, durations.sheet));
+    if (dismissed) onClose();
+  }
 
   return (
-    <GestureHandlerRootView style={styles.scrim}>
-      <OverlayHost>
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.stage}>
-          <GestureDetector gesture={tapOutside}>
-            <View
-              collapsable={false}
-              style={{ flexGrow: tall ? 0 : 1, height: Math.max(top, 0.08 * height) }}
-            />
-          </GestureDetector>
-          <Animated.View
-            style={[styles.panel, tall && styles.tall, { paddingBottom: bottom + space.md }, lowered]}
-          >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                <View style={styles.handle} />
-                <View style={styles.header}>
-                  <Text role="heading" variant="sheetTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
-                    {title}
-                  </Text>
-                  {actions}
-                  <IconButton testID="sheet-close" label="Close" glyph={X} onPress={onClose} />
-                </View>
-              </View>
-            </GestureDetector>
-            {children}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </OverlayHost>
-    </GestureHandlerRootView>
+    <OverlayHost>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={{ flexGrow: tall ? 0 : 1, height: Math.max(top, 0.08 * height) }}
+        />
+        <Animated.View
+          style={[styles.panel, tall && styles.tall, { paddingBottom: bottom + space.md }, lowered]}
+        >
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            <Text
+              role="heading"
+              variant="sheetTitle"
+              maxFontSizeMultiplier={1.4}
+              style={[styles.title, !actions && styles.soleTitle]}
+            >
+              {title}
+            </Text>
+            <Suspense>
+              <DragZone onDrag={(distance) => offset.set(distance)} onRelease={release} />
+            </Suspense>
+            {actions}
+            <IconButton testID="sheet-close" label="Close" glyph={X} onPress={onClose} />
+          </View>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </OverlayHost>
   );
 }
 
@@ -111,7 +103,6 @@ export const sheetStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1 },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -125,8 +116,10 @@ const styles = StyleSheet.create({
   handle: {
     width: 44,
     height: 4,
-    alignSelf: 'center',
-    marginTop: space.sm,
+    position: 'absolute',
+    top: space.sm,
+    left: '50%',
+    marginLeft: -22,
     borderRadius: corner.pill,
     backgroundColor: colors.track,
   },
@@ -136,8 +129,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: space.xs,
+    paddingTop: 14,
     paddingLeft: GUTTER,
     paddingRight: space.md,
   },
-  title: { flexGrow: 1, userSelect: 'none' },
+  title: { flexGrow: 1 },
+  soleTitle: { flexBasis: 0 },
 });

@@ -6,8 +6,11 @@ import { readRegionalSettings, type RegionalSettings } from './region';
 
 const MONDAY = 1;
 
+const signatureOf = (settings: RegionalSettings) =>
+  JSON.stringify([settings, new Date().getTimezoneOffset()]);
+
 const localeFrom = (settings: RegionalSettings) => ({
-  signature: JSON.stringify(settings),
+  signature: signatureOf(settings),
   format: createFormat(settings.languageTag, settings.uses24HourClock),
   firstWeekday: settings.firstWeekday ?? MONDAY,
   homeCurrency: currencyForRegion(settings.region),
@@ -22,9 +25,9 @@ function forgetCachedOffsets(): void {
 
 /** Reads the device's zone and locale again, and says whether they changed. */
 export function refreshLocale(): boolean {
-  const settings = readRegionalSettings();
-  if (JSON.stringify(settings) === localeStore.getState().signature) return false;
   forgetCachedOffsets();
+  const settings = readRegionalSettings();
+  if (signatureOf(settings) === localeStore.getState().signature) return false;
   localeStore.setState(localeFrom(settings));
   return true;
 }

@@ -9,8 +9,8 @@ export interface CurrencyTotal {
 }
 
 export type HistoryRow =
-  | { kind: 'day'; key: string; day: Day; totals: CurrencyTotal[] }
-  | { kind: 'entry'; key: string; entry: Entry; mission: Mission; opensDay: boolean; closesDay: boolean };
+  | { kind: 'day'; day: Day; totals: CurrencyTotal[] }
+  | { kind: 'entry'; entry: Entry; mission: Mission; opensDay: boolean; closesDay: boolean };
 
 export function totalsByCurrency(
   amounts: readonly MissionAmount[],
@@ -41,10 +41,9 @@ export function historyRows(
   return days.flatMap(({ day, entries }, position): HistoryRow[] => {
     const amounts = position === days.length - 1 ? [...entries, ...restOfLastDay] : entries;
     return [
-      { kind: 'day', key: `day-${day}`, day, totals: totalsByCurrency(amounts, missions) },
+      { kind: 'day', day, totals: totalsByCurrency(amounts, missions) },
       ...entries.map((entry, index): HistoryRow => ({
         kind: 'entry',
-        key: entry.id,
         entry,
         mission: missionOf(missions, entry),
         opensDay: index === 0,

@@ -1,9 +1,11 @@
-import { openServices, type Services } from './services';
+import { openServices } from './services';
 
-let opening: Promise<Services> | undefined;
+let opening: ReturnType<typeof openServices> | undefined = openServices();
+// The first caller hears of a failure.
+opening.catch(() => {});
 
-/** Opens the database once for the life of the app. After a failure, the next call tries again. */
-export function launchServices(): Promise<Services> {
+/** The database opens once for the life of the app. After a failure, the next call tries again. */
+export function launchServices() {
   opening ??= openServices();
   opening.catch(() => (opening = undefined));
   return opening;

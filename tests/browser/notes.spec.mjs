@@ -47,7 +47,7 @@ test('every way out of the sheet asks before losing typing', async ({ app, page 
   await app.fillEntry({ note: 'unsaved' });
 
   async function drag() {
-    await page.getByRole('heading', { name: 'Log income' }).hover();
+    await app.id('sheet-grip').hover();
     await page.mouse.down();
     await page.mouse.move(150, 830, { steps: 8 });
     await page.mouse.up();
