@@ -1,6 +1,6 @@
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const corner = { key: 16, small: 8, field: 12, card: 18, dialog: 22, sheet: 28, pill: 999 } as const;
+export const corner = { key: 16, field: 12, card: 18, dialog: 22, sheet: 28, pill: 999 } as const;
 
 export const GUTTER = 16;
 export const CARD_PADDING = 20;

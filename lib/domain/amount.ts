@@ -5,7 +5,7 @@ import { DIRECTION_MARKS, toAsciiDigits } from './text';
 
 type Cause = 'empty' | 'malformed' | 'ambiguous' | 'decimals' | 'not-positive' | 'too-large';
 
-export type ParsedAmount =
+type ParsedAmount =
   | { minor: number; cause?: undefined; problem?: undefined }
   | { minor?: undefined; cause: Cause; problem: string };
 

@@ -26,7 +26,7 @@ const invalid = (cause: string) => new Refusal(`This backup is not valid: ${caus
 
 export function writeBackup(records: Records, now: Instant): string {
   const { lastBackupAt: _aboutThisDevice, ...settings } = records.settings;
-  return JSON.stringify({
+  const rest = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: iso(now),
@@ -36,11 +36,6 @@ export function writeBackup(records: Records, now: Instant): string {
       deadlineAt: iso(mission.deadlineAt),
       ...stamps(mission),
     })),
-    entries: records.entries.map((entry) => ({
-      ...entry,
-      occurredAt: iso(entry.occurredAt),
-      ...stamps(entry),
-    })),
     milestones: records.milestones.map((milestone) => ({
       ...milestone,
       reachedAt: iso(milestone.reachedAt),
@@ -48,6 +43,11 @@ export function writeBackup(records: Records, now: Instant): string {
     presets: records.presets,
     settings: { ...settings, lastNotificationSchedule: iso(settings.lastNotificationSchedule) },
   });
+  // Entry by entry, because Hermes takes half a minute to stringify 100,000 of them in one call.
+  const entries = records.entries.map((entry) =>
+    JSON.stringify({ ...entry, occurredAt: iso(entry.occurredAt), ...stamps(entry) }),
+  );
+  return `${rest.slice(0, -1)},"entries":[\n${entries.join(',\n')}\n]}`;
 }
 
 function decode(bytes: Uint8Array): string {

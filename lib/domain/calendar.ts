@@ -28,9 +28,13 @@ export const weekdayOf = (day: Day) => (day + 4) % 7;
 
 export const floorToMinute = (instant: Instant): Instant => instant - (instant % MINUTE);
 
-export const isoDate = (instant: Instant) => dayjs(instant).format('YYYY-MM-DD');
+// An export calls this for every entry, and dayjs's format is several times slower.
+const localIso = (instant: Instant) =>
+  new Date(instant - new Date(instant).getTimezoneOffset() * MINUTE).toISOString();
 
-export const wallTime = (instant: Instant) => dayjs(instant).format('HH:mm');
+export const isoDate = (instant: Instant) => localIso(instant).slice(0, 10);
+
+export const wallTime = (instant: Instant) => localIso(instant).slice(11, 16);
 
 export type Period = 'week' | 'month' | 'year';
 

@@ -2,7 +2,7 @@ import table from '@/constants/currencies.json';
 import { scaleUp } from './arithmetic';
 import { fold } from './text';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   symbol: string;

@@ -21,7 +21,7 @@ const COLUMNS: (keyof Entry)[] = [
 const IN_CURRENCY = '+missionId IN (SELECT id FROM missions WHERE currency = ?)';
 const ENTRIES_SEARCHED_FOR_NOTES = 500;
 
-export interface Selection extends Partial<EntryFilter> {
+interface Selection extends Partial<EntryFilter> {
   /** Only entries that History lists after this one. */
   olderThan?: Entry;
   since?: Instant;

@@ -7,7 +7,7 @@ import { latestOnly } from './latestOnly';
 import { applyReminderPlan } from './reminderScheduler';
 import type { Tracker } from './tracker';
 
-export interface ReminderStatus {
+interface ReminderStatus {
   plan: Reminder[];
   /** The tracker revision that the plan was made from. */
   revision: number;
