@@ -19,6 +19,8 @@ import { NoteInput } from './NoteInput';
 import { PresetChips } from './PresetChips';
 import { type EntryFormProps, useEntryForm } from './useEntryForm';
 
+// A browser spells out the whole date, where a phone says "Today".
+const [SOURCE_WIDTH, DATE_WIDTH] = Platform.OS === 'web' ? [128, 200] : [160, 160];
 const ROOMY_HEIGHT = 800;
 /** Below this the keypad scrolls with the fields, which it would otherwise crowd out. */
 const PINNED_KEYPAD_HEIGHT = 560;
@@ -85,7 +87,7 @@ export function EntrySheet(props: EntryFormProps) {
           onChoose={setAmountText}
         />
         <View style={styles.pair}>
-          <View style={{ flexGrow: 1, flexBasis: 128 * fontScale }}>
+          <View style={{ flexGrow: 1, flexBasis: SOURCE_WIDTH * fontScale }}>
             <Select
               testID="entry-source"
               label="Source"
@@ -94,7 +96,7 @@ export function EntrySheet(props: EntryFormProps) {
               onChange={setSource}
             />
           </View>
-          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 192 * fontScale }}>
+          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: DATE_WIDTH * fontScale }}>
             <DateField
               testID="entry-when"
               label="Date and time"

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
-  title: { fontSize: 15 },
+  title: { fontSize: 15, textAlign: 'left' },
   upcoming: { color: colors.amber },
   match: { color: colors.green, backgroundColor: colors.greenTint },
 });

@@ -16,7 +16,7 @@ export function ProgressCard() {
 
   return (
     <Card style={styles.card}>
-      <Ring size={width < 360 ? 104 : 144} percent={pace.percent}>
+      <Ring size={width < 360 ? 104 : 136} percent={pace.percent}>
         <Figure testID="percent" size={28} centered>{`${pace.percent}%`}</Figure>
       </Ring>
       <View style={[styles.figures, { flexBasis: columnWidth }]}>
@@ -50,7 +50,7 @@ export function ProgressCard() {
 
 const styles = StyleSheet.create({
   card: {
-    flexGrow: 2,
+    flexGrow: 1,
     alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',

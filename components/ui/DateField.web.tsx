@@ -6,10 +6,11 @@ import { isoDate } from '@/lib/domain/calendar';
 import type { DateFieldProps } from './DateField';
 import { fieldStyles } from './Field';
 
+// Without a maximum the year takes six digits, and swallows the hour that is typed after it.
 const INPUTS = {
-  date: { type: 'date', pattern: 'YYYY-MM-DD' },
-  time: { type: 'time', pattern: 'HH:mm' },
-  datetime: { type: 'datetime-local', pattern: 'YYYY-MM-DDTHH:mm' },
+  date: { type: 'date', pattern: 'YYYY-MM-DD', max: '9999-12-31' },
+  time: { type: 'time', pattern: 'HH:mm', max: undefined },
+  datetime: { type: 'datetime-local', pattern: 'YYYY-MM-DDTHH:mm', max: '9999-12-31T23:59' },
 };
 
 const { paddingHorizontal: _nativeOnly, ...box } = fieldStyles.box;
@@ -17,14 +18,15 @@ const style: CSSProperties = {
   ...box,
   ...fieldStyles.text,
   ...typeScale.caption,
-  paddingInline: space.md,
+  paddingLeft: space.md,
+  paddingRight: space.xs,
   borderStyle: 'solid',
   boxSizing: 'border-box',
   width: '100%',
 };
 
 export function DateField({ label, mode, value, onChange, testID }: DateFieldProps) {
-  const { type, pattern } = INPUTS[mode];
+  const { type, pattern, max } = INPUTS[mode];
   const given = Number.isNaN(value) ? '' : dayjs(value).format(pattern);
   // What is typed stays put until the value itself changes, which may be only after a save.
   const [typed, setTyped] = useState({ text: given, over: given });
@@ -32,13 +34,14 @@ export function DateField({ label, mode, value, onChange, testID }: DateFieldPro
 
   function change(text: string) {
     setTyped({ text, over: given });
-    const local = { date: `${text}T12:00`, time: `${isoDate(value)}T${text}`, datetime: text }[mode];
+    const local = mode === 'time' ? `${isoDate(value)}T${text}` : mode === 'date' ? `${text}T12:00` : text;
     onChange(text ? new Date(local).getTime() : NaN);
   }
 
   return (
     <input
       type={type}
+      max={max}
       aria-label={label}
       data-testid={testID}
       value={typed.text}

@@ -23,6 +23,8 @@ export interface EntryFilter {
 
 /** As in "UGX 1 000 000 000 000". */
 const MOST_WORDS_IN_AN_AMOUNT = 6;
+/** A longer query is pasted text, and reading amounts into it could pass SQLite's limit on parameters. */
+const MOST_WORDS_WITH_AMOUNTS = 12;
 
 export const wordsOf = (query: string) => fold(tidy(query)).split(/\s+/).filter(Boolean);
 
@@ -40,6 +42,7 @@ function amountsMeant(text: string, currency: string, format: Format): AmountRan
 export function searchTerms(query: string, currencies: readonly string[], format: Format): SearchTerm[] {
   const words = wordsOf(query);
   const terms = words.map((word): SearchTerm => ({ word, amounts: [] }));
+  if (words.length > MOST_WORDS_WITH_AMOUNTS) return terms;
   // Spaces group digits too, so neighbouring words may be one amount between them.
   for (let start = 0; start < words.length; start++) {
     for (let end = start + 1; end <= Math.min(words.length, start + MOST_WORDS_IN_AN_AMOUNT); end++) {

@@ -43,7 +43,11 @@ async function walk(app, inspect) {
   await visit('edit-entry', ['entry-row'], 'entry-save');
   await visit('filter', ['sheet-close', 'history-filter'], 'sheet-close');
   await visit('intel', ['sheet-close', 'tab-intel'], 'source-row');
-  await visit('settings', ['tab-settings', 'briefing-toggle', 'confirm', 'weekly-toggle'], 'weekly-time');
+  await visit(
+    'settings',
+    ['tab-settings', 'briefing-toggle', 'confirm', 'weekly-toggle', 'upcoming-weekly'],
+    'weekly-time',
+  );
   await visit('presets', ['edit-presets'], 'presets-save');
   await visit('edit-mission', ['back', 'edit-mission'], 'mission-save');
   await visit('new-mission', ['back', 'new-mission'], 'mission-save');
@@ -53,12 +57,10 @@ async function walk(app, inspect) {
   await visit('celebration', ['log-income', 'preset-2000', 'entry-save'], 'celebration-continue');
 }
 
-/** Tabs cross-fade, and text in mid-fade has no settled colour or place. */
+/** Text in mid-fade has no settled colour. Spinners never finish. */
 const fadesOver = (page) =>
   page.waitForFunction(() =>
-    [...document.querySelectorAll('div[style*=opacity]')].every(
-      (element) => element.style.opacity === '1' || !element.checkVisibility(),
-    ),
+    document.getAnimations().every(({ effect }) => effect.getTiming().iterations === Infinity),
   );
 
 test('axe finds no serious fault on any screen', async ({ app, page }) => {

@@ -69,3 +69,12 @@ test('backing out of a new mission loses nothing', async ({ app }) => {
   for (const id of ['back', 'confirm', 'tab-home']) await app.tap(id);
   await app.shows({ earned: 'UGX 5,000' });
 });
+
+test('a deadline can be typed key by key, mistakes included', async ({ app, page }) => {
+  await app.fillMission({ target: '310' });
+  await app.id('mission-deadline').focus();
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('040120270130');
+  await expect(app.id('mission-deadline')).toHaveValue('2027-04-01T13:30');
+  await app.shows({ 'mission-preview': '31 days · $10.00 a day' });
+});

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '@/lib/domain/calendar';
+import { CURRENCY_CODES } from '@/lib/domain/currencies';
 import { searchTerms } from '@/lib/domain/search';
 import { generatedBackup } from '../support/generate.mjs';
 import { english, MISSION, openWorld, parseBackup, START } from '../support/world';
@@ -52,6 +53,11 @@ describe('search', () => {
         { currency: 'UGX', amountMinor: 50 },
       ]),
     );
+  });
+
+  test.each([12, 100])('%i numbers in every currency stay within SQLite’s limits', async (count) => {
+    const terms = searchTerms('111 '.repeat(count), CURRENCY_CODES, english);
+    expect((await world.tracker.history({ terms, source: null }, 5)).matches.count).toBe(0);
   });
 
   test('the source filter narrows a search', async () => {
