@@ -52,6 +52,8 @@ export function drive(page) {
       await app.fillEntry(fields);
       await tap('entry-save');
       await expect(id('entry-save')).toBeHidden();
+      // The address follows a moment later, and a reload before that would open a new sheet.
+      await expect(page).not.toHaveURL(/\/(log|entry)/);
     },
 
     async log(amount, fields) {
