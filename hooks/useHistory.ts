@@ -39,8 +39,8 @@ export function useHistory(query: string, source: Source | null) {
   });
 
   function loadMore() {
-    if (history?.hasMore && history.entries.length === depth.count)
-      setDepth({ search, count: depth.count + LATER_PAGES });
+    if (!history?.hasMore || history.entries.length < depth.count) return;
+    setDepth({ search, count: history.entries.length + LATER_PAGES });
   }
 
   return { history, loadMore };
