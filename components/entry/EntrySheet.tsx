@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { Problem } from '@/components/ui/Field';
+import { SaveButton } from '@/components/ui/SaveButton';
 import { Select } from '@/components/ui/Select';
 import { RouteSheet, sheetStyles } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { useFormat } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useTracker';
 import { timingRemark } from '@/lib/domain/entry';
 import { pressKey } from '@/lib/domain/keypad';
@@ -30,7 +29,6 @@ export function EntrySheet(props: EntryFormProps) {
   const { mission, values, problem, setAmountText, setSource, setNote, setOccurredAt, save, remove } =
     useEntryForm(props);
   const { currency } = mission;
-  const format = useFormat();
   const now = useNow();
   const { height, fontScale } = useWindowDimensions();
   const compact = height / fontScale < ROOMY_HEIGHT;
@@ -122,15 +120,10 @@ export function EntrySheet(props: EntryFormProps) {
       </ScrollView>
       <View style={sheetStyles.footer}>
         {keypadPinned && keypad}
-        <Problem testID="entry-error" style={styles.problem}>
+        <Problem testID="entry-error" centered>
           {problem}
         </Problem>
-        <Button
-          large
-          testID="entry-save"
-          label={values.amountMinor ? `Save ${format.money(values.amountMinor, currency)}` : 'Save'}
-          onPress={save}
-        />
+        <SaveButton testID="entry-save" amountMinor={values.amountMinor} currency={currency} onPress={save} />
       </View>
     </RouteSheet>
   );
@@ -139,5 +132,4 @@ export function EntrySheet(props: EntryFormProps) {
 const styles = StyleSheet.create({
   body: { gap: space.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  problem: { textAlign: 'center' },
 });

@@ -40,10 +40,10 @@ export function Celebration({ milestone }: { milestone: Milestone }) {
           <Icon glyph={Trophy} size={64} color="green" />
         </Ring>
         <View style={styles.words}>
-          <Text variant="label" color="green" style={styles.centered}>
+          <Text variant="label" color="green" centered>
             Milestone reached
           </Text>
-          <Text role="heading" variant="headline" style={styles.centered}>
+          <Text role="heading" variant="headline" centered>
             {milestone.label}
           </Text>
         </View>
@@ -51,9 +51,9 @@ export function Celebration({ milestone }: { milestone: Milestone }) {
           <Figure size={36} centered>
             {money(pace.earnedMinor)}
           </Figure>
-          <Text color="muted" style={styles.centered}>{`secured for ${mission.name}`}</Text>
+          <Text color="muted" centered>{`secured for ${mission.name}`}</Text>
         </View>
-        <Text variant="strong" style={styles.centered}>
+        <Text variant="strong" centered>
           {pace.status === 'Completed' ? 'Mission completed' : outlookText(pace, money)}
         </Text>
       </View>
@@ -64,5 +64,4 @@ export function Celebration({ milestone }: { milestone: Milestone }) {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl },
   words: { alignSelf: 'stretch', gap: space.xs },
-  centered: { textAlign: 'center' },
 });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/Field';
 import { goBack } from '@/components/ui/navigation';
+import { SaveButton } from '@/components/ui/SaveButton';
 import { RouteSheet, sheetStyles } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -60,12 +60,7 @@ export function MilestoneSheet() {
         />
       </ScrollView>
       <View style={sheetStyles.footer}>
-        <Button
-          large
-          testID="milestone-save"
-          label={amount.minor ? `Save ${format.money(amount.minor, currency)}` : 'Save'}
-          onPress={save}
-        />
+        <SaveButton testID="milestone-save" amountMinor={amount.minor} currency={currency} onPress={save} />
       </View>
     </RouteSheet>
   );

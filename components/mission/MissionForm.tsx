@@ -35,7 +35,7 @@ export function MissionForm({ heading, glow, children, ...options }: MissionForm
   const footer = (
     <>
       {preview && (
-        <Text testID="mission-preview" variant="control" color="green" style={styles.preview}>
+        <Text testID="mission-preview" variant="control" color="green" centered>
           {previewText(preview, (minor) => format.money(minor, values.currency))}
         </Text>
       )}
@@ -95,5 +95,4 @@ export function MissionForm({ heading, glow, children, ...options }: MissionForm
 
 const styles = StyleSheet.create({
   card: { padding: space.lg, gap: space.md },
-  preview: { textAlign: 'center' },
 });

@@ -29,7 +29,7 @@ export function FailureScreen({ error, retry }: ErrorBoundaryProps) {
         onPress={Platform.OS === 'web' ? () => location.reload() : retry}
       />
       {explanation === UNEXPLAINED && (
-        <Text selectable variant="small" color="muted" style={styles.detail}>
+        <Text selectable variant="small" color="muted" centered>
           {error.message}
         </Text>
       )}
@@ -48,5 +48,4 @@ const styles = StyleSheet.create({
     gap: space.lg,
     padding: GUTTER,
   },
-  detail: { textAlign: 'center' },
 });

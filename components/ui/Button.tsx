@@ -38,7 +38,7 @@ export function Button({ label, look = 'primary', glyph, large, busy, style, ...
       ) : (
         glyph && <Icon glyph={glyph} color={ink} bold />
       )}
-      <Text variant={large ? 'strong' : 'control'} color={ink} style={styles.label}>
+      <Text variant={large ? 'strong' : 'control'} color={ink} centered>
         {label}
       </Text>
     </Touchable>
@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.sheet,
   },
   large: { minHeight: 54 },
-  label: { textAlign: 'center' },
   disabled: { opacity: 0.4 },
   iconButton: {
     width: TOUCH_TARGET,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '@/constants/colors';
 import { CARD_PADDING, corner, space } from '@/constants/layout';
+import { rowStyles } from './Row';
 import { Text } from './Text';
 
 /** A `flush` card holds rows, which bring their own padding. */
@@ -23,7 +24,7 @@ export function Card({ flush, style, children, ...props }: ViewProps & { flush?:
 export function Section({ title, aside, children }: { title: string; aside?: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
-      <View style={styles.heading}>
+      <View style={rowStyles.line}>
         <Text role="heading" variant="label" color="muted">
           {title}
         </Text>
@@ -50,5 +51,4 @@ const styles = StyleSheet.create({
   // Tucks the first row's divider under the border.
   rows: { marginTop: -1 },
   section: { gap: space.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
 });

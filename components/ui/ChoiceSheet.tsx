@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { corner, space } from '@/constants/layout';
 import { Icon } from './Icon';
-import { rowStyles } from './Row';
+import { RowWords } from './Row';
 import { PickerSheet, sheetStyles } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,14 +45,7 @@ export function ChoiceSheet<Value>({
             onPress={() => choose(value)}
             style={[styles.choice, value === chosen && styles.chosen]}
           >
-            <View style={rowStyles.words}>
-              <Text variant="strong">{label}</Text>
-              {hint !== undefined && (
-                <Text variant="meta" color="muted">
-                  {hint}
-                </Text>
-              )}
-            </View>
+            <RowWords label={label} hint={hint} />
             {value === chosen && <Icon glyph={Check} color="green" bold />}
           </Touchable>
         ))}

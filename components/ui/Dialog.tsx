@@ -61,10 +61,10 @@ export function DialogOutlet() {
             color={destructive ? 'red' : 'green'}
             fill={destructive ? 'redTint' : 'greenTint'}
           />
-          <Text role="heading" variant="section" style={styles.centered}>
+          <Text role="heading" variant="section" centered>
             {title}
           </Text>
-          <Text variant="caption" color="muted" style={styles.centered}>
+          <Text variant="caption" color="muted" centered>
             {message}
           </Text>
           <View style={styles.buttons}>
@@ -105,7 +105,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  centered: { textAlign: 'center' },
   // Reversed, so that keyboard focus starts on the harmless choice while it sits last.
   buttons: { alignSelf: 'stretch', flexDirection: 'column-reverse', gap: space.sm, marginTop: space.sm },
 });

@@ -7,10 +7,10 @@ export function EmptyState({ glyph, title, hint }: { glyph: Glyph; title: string
   return (
     <View style={styles.empty}>
       <IconWell glyph={glyph} size={56} />
-      <Text variant="section" style={styles.centered}>
+      <Text variant="section" centered>
         {title}
       </Text>
-      <Text variant="caption" color="muted" style={styles.centered}>
+      <Text variant="caption" color="muted" centered>
         {hint}
       </Text>
     </View>
@@ -19,5 +19,4 @@ export function EmptyState({ glyph, title, hint }: { glyph: Glyph; title: string
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xxl },
-  centered: { textAlign: 'center' },
 });

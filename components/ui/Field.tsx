@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } f
 import { colors } from '@/constants/colors';
 import { corner, space } from '@/constants/layout';
 import { typeScale } from '@/constants/type';
-import { type Glyph, Icon } from './Icon';
+import { Icon } from './Icon';
 import { Text, type TextProps } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -71,9 +71,9 @@ export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInpu
   );
 }
 
-export function TextField({ label, hint, problem, ...input }: FieldProps & TextInputProps) {
+export function TextField({ label, problem, ...input }: Omit<FieldProps, 'hint'> & TextInputProps) {
   return (
-    <Field label={label} hint={hint} problem={problem}>
+    <Field label={label} problem={problem}>
       <Input
         aria-label={label}
         {...input}
@@ -84,16 +84,11 @@ export function TextField({ label, hint, problem, ...input }: FieldProps & TextI
 }
 
 /** Looks like a field, and opens a picker. */
-export function PickerButton({
-  label,
-  value,
-  glyph = ChevronDown,
-  ...props
-}: TouchableProps & { label: string; value: string; glyph?: Glyph }) {
+export function PickerButton({ label, value, ...props }: TouchableProps & { label: string; value: string }) {
   return (
     <Touchable {...props} aria-label={`${label}: ${value}`} style={[fieldStyles.box, styles.picker]}>
       <Text>{value}</Text>
-      <Icon glyph={glyph} />
+      <Icon glyph={ChevronDown} />
     </Touchable>
   );
 }

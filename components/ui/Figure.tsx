@@ -18,7 +18,6 @@ const SMALLEST_SIZE = 11;
 interface FigureProps extends TextProps {
   children: string;
   size: number;
-  centered?: boolean;
 }
 
 /** A large number that shrinks to the width it is given, then wraps. It is never cut off. */

@@ -12,11 +12,25 @@ interface RowProps {
   glyph: Glyph;
   label: string;
   hint?: string;
-  value?: string;
   destructive?: boolean;
 }
 
-function RowContent({ glyph, label, hint, value, destructive }: RowProps) {
+export function RowWords({ label, hint, destructive }: Omit<RowProps, 'glyph'>) {
+  return (
+    <View style={rowStyles.words}>
+      <Text variant="strong" color={destructive ? 'red' : 'text'}>
+        {label}
+      </Text>
+      {hint !== undefined && (
+        <Text variant="meta" color="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function RowContent({ glyph, label, hint, destructive }: RowProps) {
   return (
     <>
       <IconWell
@@ -24,23 +38,7 @@ function RowContent({ glyph, label, hint, value, destructive }: RowProps) {
         color={destructive ? 'red' : 'muted'}
         fill={destructive ? 'redTint' : 'raised'}
       />
-      <View style={rowStyles.words}>
-        <View style={rowStyles.line}>
-          <Text variant="strong" color={destructive ? 'red' : 'text'}>
-            {label}
-          </Text>
-          {value !== undefined && (
-            <Text variant="caption" color="muted">
-              {value}
-            </Text>
-          )}
-        </View>
-        {hint !== undefined && (
-          <Text variant="meta" color="muted">
-            {hint}
-          </Text>
-        )}
-      </View>
+      <RowWords label={label} hint={hint} destructive={destructive} />
     </>
   );
 }

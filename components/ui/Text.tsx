@@ -5,12 +5,16 @@ import { typeScale } from '@/constants/type';
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   color?: ColorName;
+  centered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
-  return <NativeText {...props} style={[variants[variant], tones[color], style]} />;
+export function Text({ variant = 'body', color = 'text', centered, style, ...props }: TextProps) {
+  return (
+    <NativeText {...props} style={[variants[variant], tones[color], centered && styles.centered, style]} />
+  );
 }
 
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
 const variants = StyleSheet.create(typeScale);
 // Shrinking lets a long word or figure wrap inside a row instead of leaving it.
 const tones = StyleSheet.create(
