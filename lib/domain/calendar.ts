@@ -23,12 +23,14 @@ export function atWallTime(day: Day, time: string): Instant {
   return new Date(1970, 0, 1 + day, Number(time.slice(0, 2)), Number(time.slice(3))).getTime();
 }
 
+export const noonOf = (day: Day): Instant => atWallTime(day, '12:00');
+
 /** 0 is Sunday. Day 0 was a Thursday. */
 export const weekdayOf = (day: Day) => (day + 4) % 7;
 
 export const floorToMinute = (instant: Instant): Instant => instant - (instant % MINUTE);
 
-// An export calls this for every entry, and dayjs's format is several times slower.
+// An export calls this for every entry, and dayjs's format would double its time.
 const localIso = (instant: Instant) =>
   new Date(instant - new Date(instant).getTimezoneOffset() * MINUTE).toISOString();
 
@@ -42,7 +44,8 @@ export function periodAround(now: Instant, period: Period, firstWeekday: number)
   if (period !== 'week') {
     return { first: dayOf(+dayjs(now).startOf(period)), last: dayOf(+dayjs(now).endOf(period)) };
   }
-  const first = dayOf(now) - ((dayjs(now).day() - firstWeekday + 7) % 7);
+  const today = dayOf(now);
+  const first = today - ((weekdayOf(today) - firstWeekday + 7) % 7);
   return { first, last: first + 6 };
 }
 

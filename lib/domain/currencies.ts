@@ -1,6 +1,6 @@
 import table from '@/constants/currencies.json';
 import { scaleUp } from './arithmetic';
-import { fold } from './text';
+import { matcherFor } from './text';
 
 interface Currency {
   code: string;
@@ -36,8 +36,8 @@ export const atFaceValue = (minor: number, from: string, to: string) =>
   scaleUp(minor, minorPerUnit(to), minorPerUnit(from));
 
 export function searchCurrencies(query: string): Currency[] {
-  const words = fold(query).split(/\s+/);
-  return CURRENCIES.filter(({ code, name }) => words.every((word) => fold(`${code} ${name}`).includes(word)));
+  const matches = matcherFor(query);
+  return CURRENCIES.filter(({ code, name }) => matches(`${code} ${name}`));
 }
 
 /** "1234.50": a dot, no grouping, and all of the currency's decimals. */

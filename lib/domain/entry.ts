@@ -3,8 +3,7 @@ import { MAX_NOTE_LENGTH } from './limits';
 import type { Goal } from './pace';
 import type { Entry, Instant, Source } from './records';
 import type { Problems } from './refusal';
-import { wordsOf } from './search';
-import { codePointCount, fold, tidy } from './text';
+import { codePointCount, matcherFor, tidy } from './text';
 
 export interface EntryDraft extends Pick<Entry, 'id' | 'amountMinor' | 'source'> {
   note: string;
@@ -43,10 +42,9 @@ export function timingRemark(occurredAt: Instant, goal: Goal, now: Instant): str
 /** Recent notes that fit what is typed so far, those of the chosen source first. */
 export function suggestNotes(newestFirst: readonly RecentNote[], source: Source, typed: string): string[] {
   if (noteLength(typed) > MAX_NOTE_LENGTH) return [];
-  const words = wordsOf(typed);
-  const fitting = newestFirst.filter(
-    ({ note }) => note !== tidy(typed) && words.every((word) => fold(note).includes(word)),
-  );
+  const written = tidy(typed);
+  const matches = matcherFor(written);
+  const fitting = newestFirst.filter(({ note }) => note !== written && matches(note));
   const ordered = [...fitting.filter((recent) => recent.source === source), ...fitting];
   return [...new Set(ordered.map(({ note }) => note))].slice(0, MOST_SUGGESTIONS);
 }

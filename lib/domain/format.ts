@@ -1,4 +1,4 @@
-import { atWallTime, type Day, dayOf } from './calendar';
+import { type Day, dayOf, noonOf } from './calendar';
 import { currencyOf, minorPerUnit, toDecimalText } from './currencies';
 import type { Instant } from './records';
 import { DIRECTION_MARKS, toAsciiDigits } from './text';
@@ -22,7 +22,6 @@ function remembered<Key, Value>(build: (key: Key) => Value): (key: Key) => Value
 }
 
 const fractionDigits = (digits: number) => ({ minimumFractionDigits: digits, maximumFractionDigits: digits });
-const noonOf = (day: Day) => atWallTime(day, '12:00');
 const yearOf = (instant: Instant) => new Date(instant).getFullYear();
 
 export type Format = ReturnType<typeof createFormat>;

@@ -47,7 +47,7 @@ export const countBetween = (ledger: Ledger, from: Instant, to: Instant) =>
 export const dueOnDay = (ledger: Ledger, day: Day, now: Instant) =>
   totalBetween(ledger, startOfDay(day), Math.min(endOfDay(day), now));
 
-/** For previewing a change of currency. */
+/** Exact when no entry would lose its cents. */
 export const ledgerAtFaceValue = (ledger: Ledger, from: string, to: string): Ledger =>
   from === to ? ledger : { ...ledger, running: ledger.running.map((total) => atFaceValue(total, from, to)) };
 

@@ -1,5 +1,5 @@
 import { allLedgers, type Books, currentMission, ledgerOf } from './books';
-import { atWallTime, type Day, dayOf, isoDate, weekdayOf } from './calendar';
+import { atWallTime, type Day, dayOf, isoDate, noonOf, weekdayOf } from './calendar';
 import { countBetween, dueOnDay, type Ledger, totalBetween } from './ledger';
 import { type Goal, type Pace, paceAt } from './pace';
 import type { Instant, Settings } from './records';
@@ -45,7 +45,7 @@ export type PlannedReminder = Briefing | WeeklySummary | StreakWarning;
 export const anyReminderOn = (settings: Settings) =>
   Object.values(REMINDER_SWITCHES).some((name) => settings[name]);
 
-export const reminderId = (kind: ReminderKind, day: Day) => `${kind}-${isoDate(atWallTime(day, '12:00'))}`;
+export const reminderId = (kind: ReminderKind, day: Day) => `${kind}-${isoDate(noonOf(day))}`;
 
 function slotsOn(days: Day[], kind: ReminderKind, time: string, now: Instant): Slot[] {
   return days

@@ -2,7 +2,7 @@ import { parseAmount } from './amount';
 import { minorPerUnit } from './currencies';
 import type { Format } from './format';
 import type { Source } from './records';
-import { fold, tidy } from './text';
+import { fold, wordsOf } from './text';
 
 export interface AmountRange {
   currency: string;
@@ -25,8 +25,6 @@ export interface EntryFilter {
 const MOST_WORDS_IN_AN_AMOUNT = 6;
 /** A longer query is pasted text, and reading amounts into it could pass SQLite's limit on parameters. */
 const MOST_WORDS_WITH_AMOUNTS = 12;
-
-export const wordsOf = (query: string) => fold(tidy(query)).split(/\s+/).filter(Boolean);
 
 export const isFiltering = ({ terms, source }: EntryFilter) => terms.length > 0 || source !== null;
 

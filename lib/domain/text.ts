@@ -47,6 +47,14 @@ export const codePointCount = (text: string) => text.replace(/[\ud800-\udbff][\u
 /** Trims the ends and drops NUL, at which SQLite's drivers would cut the text short. */
 export const tidy = (text: string) => text.replaceAll('\0', '').trim();
 
+export const wordsOf = (query: string) => fold(tidy(query)).split(/\s+/).filter(Boolean);
+
+/** A test for text that contains every word of the query. */
+export function matcherFor(query: string): (text: string) => boolean {
+  const words = wordsOf(query);
+  return (text) => words.every((word) => fold(text).includes(word));
+}
+
 export const counted = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 

@@ -11,8 +11,8 @@ export interface Sql {
 const ROWS_PER_STATEMENT = 2000;
 
 /**
- * Reads and writes whole records of one table. Rows cross the bridge as one JSON text, which is several times
- * quicker than value by value, and keeps integers as integers on iOS, where numbers are bound as doubles.
+ * Reads and writes whole records of one table. Rows cross the bridge as one JSON text instead of value
+ * by value, which also keeps integers as integers on iOS, where numbers are bound as doubles.
  */
 export function table<Row>(
   sql: Sql,

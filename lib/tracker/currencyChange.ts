@@ -1,11 +1,12 @@
-import { refuseOversizedTotal } from '@/lib/domain/books';
+import { ledgerOf, refuseOversizedTotal } from '@/lib/domain/books';
 import { isoDate } from '@/lib/domain/calendar';
 import { atFaceValue, minorPerUnit, toDecimalText } from '@/lib/domain/currencies';
+import { ledgerAtFaceValue } from '@/lib/domain/ledger';
 import { MAX_AMOUNT_MINOR, MAX_THRESHOLD_MINOR } from '@/lib/domain/limits';
 import type { Entry } from '@/lib/domain/records';
 import { Refusal } from '@/lib/domain/refusal';
 import type { Repository } from '@/lib/storage/repository';
-import { requireMission, type TrackerState } from './state';
+import { requireMission, type TrackerState, withLedger } from './state';
 
 async function rescale(state: TrackerState, repository: Repository, from: string): Promise<TrackerState> {
   const { id, currency: to } = requireMission(state);
@@ -36,7 +37,8 @@ async function rescale(state: TrackerState, repository: Repository, from: string
     throw refusal('a preset would be too large');
 
   await repository.entries.rescale(id, toUnit, fromUnit, state.now);
-  return { ...state, milestones, presets, ledgers: await repository.entries.ledgers() };
+  const ledger = ledgerAtFaceValue(ledgerOf(state, id), from, to);
+  return { ...withLedger(state, id, ledger), milestones, presets };
 }
 
 /** Carries entries, custom milestones and presets into the mission's new currency at face value. */

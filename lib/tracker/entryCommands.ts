@@ -7,7 +7,7 @@ import { Refusal, refuseProblems } from '@/lib/domain/refusal';
 import { tidy } from '@/lib/domain/text';
 import type { Repository } from '@/lib/storage/repository';
 import type { Engine } from './engine';
-import { requireMission, type TrackerState } from './state';
+import { requireMission, type TrackerState, withLedger } from './state';
 
 function checkedFields(draft: EntryDraft) {
   refuseProblems(entryProblems(draft));
@@ -27,7 +27,7 @@ async function patchLedger(
 ): Promise<TrackerState> {
   const mission = missionOf(state.missions, entry);
   const ledger = patch(ledgerOf(state, mission.id));
-  const patched = { ...state, ledgers: new Map(state.ledgers).set(mission.id, ledger) };
+  const patched = withLedger(state, mission.id, ledger);
   refuseOversizedTotal(patched, mission.currency, 'amount');
 
   // An archived mission's milestones are not in the state, and are never celebrated.

@@ -1,6 +1,6 @@
 import { type Books, currentMission, ledgerOf } from '@/lib/domain/books';
 import { dayOf } from '@/lib/domain/calendar';
-import { dueOnDay, totalUpTo } from '@/lib/domain/ledger';
+import { dueOnDay, type Ledger, totalUpTo } from '@/lib/domain/ledger';
 import { evaluateMilestones } from '@/lib/domain/milestones';
 import { missionStateAt, paceAt } from '@/lib/domain/pace';
 import {
@@ -61,6 +61,11 @@ export function progressOf(state: TrackerState) {
     todayMinor: dueOnDay(ledger, dayOf(now), now),
   };
 }
+
+export const withLedger = (state: TrackerState, missionId: string, ledger: Ledger): TrackerState => ({
+  ...state,
+  ledgers: new Map(state.ledgers).set(missionId, ledger),
+});
 
 export const withMission = (state: TrackerState, changed: Mission): TrackerState => ({
   ...state,
