@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { backupOf } from '../support/generate.mjs';
-import { expect, test } from './fixtures.mjs';
+import { backupOf, generatedBackup } from '../support/generate.mjs';
+import { expect, NOW, test } from './fixtures.mjs';
 
 const sample = readFileSync('tests/fixtures/backup.json', 'utf8');
 const recordsOf = (text) => ({ ...JSON.parse(text), exportedAt: null });
@@ -80,3 +80,29 @@ for (const [locale, span, chart, total] of [
     });
   });
 }
+
+test('restore, export and backup of 10,000 entries show that they are busy, and then finish', async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(() => {
+    window.seenBusy = new Set();
+    new MutationObserver(() => {
+      const spinner = document.querySelector('[aria-busy=true] [role=progressbar]');
+      if (spinner) window.seenBusy.add(spinner.closest('[aria-busy]').dataset.testid);
+    }).observe(document.body, { subtree: true, childList: true });
+  });
+
+  await app.restore(generatedBackup({ count: 10_000, seed: 5, now: NOW }));
+  await app.tap('tab-intel');
+  expect((await app.download('export-csv')).text.split('\r\n')).toHaveLength(10_001);
+  await app.tap('tab-settings');
+  expect(JSON.parse((await app.download('save-backup')).text).entries).toHaveLength(10_000);
+
+  expect(await page.evaluate(() => [...window.seenBusy])).toEqual([
+    'restore-backup',
+    'export-csv',
+    'save-backup',
+  ]);
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+});
