@@ -46,6 +46,38 @@ describe('iOS', () => {
     expect(info.UIBackgroundModes).toBeUndefined();
   });
 
+  test('adopts the scene life cycle, without which iOS 27 stops it at launch', () => {
+    const { UISceneConfigurations } = plist.parse(
+      read('ios/IncomeGoal/Info.plist'),
+    ).UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName).toMatch(
+      /SceneDelegate$/,
+    );
+    expect(read('ios/IncomeGoal/AppDelegate.swift')).not.toContain('UIWindow(frame:');
+  });
+
+  test.each(['ios/IncomeGoal', 'targets/widget'])(
+    '%s declares its use of the App Group’s preferences',
+    (folder) => {
+      expect(plist.parse(read(`${folder}/PrivacyInfo.xcprivacy`))).toMatchObject({
+        NSPrivacyTracking: false,
+        NSPrivacyAccessedAPITypes: [
+          {
+            NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+            NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+          },
+        ],
+      });
+    },
+  );
+
+  test('builds both privacy manifests in', () => {
+    const project = read('ios/IncomeGoal.xcodeproj/project.pbxproj');
+    expect(project).toContain('PrivacyInfo.xcprivacy in Resources');
+    // The widget takes every file in its folder but these.
+    expect(/membershipExceptions = \(([^)]*)\)/.exec(project)[1]).not.toContain('PrivacyInfo');
+  });
+
   test('links the module that opts out of iCloud backup, and the one that writes for the widget', () => {
     const { modules } = JSON.parse(run('autolinking', 'resolve', '--platform', 'apple', '--json'));
     expect(modules.flatMap(({ appDelegateSubscribers }) => appDelegateSubscribers)).toContain(
@@ -76,6 +108,32 @@ describe('Android', () => {
 
   test.each(['debug', 'debugOptimized'])('%s builds can reach Metro', (buildType) => {
     expect(permissions(buildType, { removed: false })).toContain('INTERNET');
+  });
+
+  test('blocks what push messaging, the install referrer and launcher badges would merge in', () => {
+    const removed = permissions('main', { removed: true });
+    expect(removed).toEqual(
+      expect.arrayContaining([
+        'RECEIVE',
+        'WAKE_LOCK',
+        'ACCESS_NETWORK_STATE',
+        'BIND_GET_INSTALL_REFERRER_SERVICE',
+        'READ_APP_BADGE',
+        'CHANGE_BADGE',
+        'WRITE_SETTINGS',
+      ]),
+    );
+    expect(removed.filter((name) => /POST_NOTIFICATIONS|BOOT_COMPLETED/.test(name))).toEqual([]);
+  });
+
+  test('keeps everything out of the cloud, and nothing out of a phone-to-phone transfer', () => {
+    expect(manifest('main')).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const [cloud, transfer] = read('android/app/src/main/res/xml/data_extraction_rules.xml').split(
+      '</cloud-backup>',
+    );
+    for (const domain of ['root', 'file', 'database', 'sharedpref'])
+      expect(cloud).toContain(`<exclude domain="${domain}" path="." />`);
+    expect(transfer).toContain('<device-transfer />');
   });
 
   test('has cloud backup off, and the URL scheme', () => {
