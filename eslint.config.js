@@ -79,7 +79,7 @@ module.exports = defineConfig([
 
   boundary(
     ['lib/domain/**'],
-    '^(?!\\./|@/constants/currencies|(dayjs|papaparse|valibot)$)',
+    '^(?!\\./|@/lib/domain/|@/constants/currencies|(dayjs|dequal/lite|papaparse|valibot)$)',
     'Rules are pure: no React, Expo, storage or device.',
   ),
   boundary(['lib/storage/**'], '^(?!\\./|@/lib/domain/)', 'Storage knows only the domain.'),
@@ -90,7 +90,7 @@ module.exports = defineConfig([
   ),
   boundary(
     ['lib/tracker/**'],
-    '^(?!\\./|@/lib/|zustand/vanilla$)',
+    '^(?!\\./|@/lib/|(dequal/lite|zustand/vanilla)$)',
     'Commands reach the device through lib/device.',
   ),
   boundary(SCREENS, 'lib/storage|sqlite', 'Screens reach data through the tracker.'),

@@ -3,11 +3,13 @@ const babel = (options) => ({
   '\\.m?[jt]sx?$': ['babel-jest', { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }],
 });
 
+const MEMORY = '<rootDir>/tests/support/memoryStandIn.js';
+
 const plain = (displayName, folders) => ({
   displayName,
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/*.test.js`),
   testEnvironment: '<rootDir>/tests/support/zoneEnvironment.js',
-  setupFilesAfterEnv: ['<rootDir>/tests/support/seed.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/seed.js', MEMORY],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: babel({ caller: { name: 'metro', bundler: 'jest', platform: 'android' } }),
 });
@@ -22,7 +24,7 @@ function phone(platform) {
     testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, '@shopify/react-native-skia/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js', MEMORY],
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       ...preset.moduleNameMapper,

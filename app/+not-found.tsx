@@ -1,6 +1,6 @@
 import { LeaveScreen } from '@/components/ui/LeaveScreen';
 import { useTrackerState } from '@/hooks/useTracker';
-import { currentMission } from '@/lib/domain/books';
+import { currentMission } from '@/lib/domain/missions/books';
 
 export default function NotFound() {
   return <LeaveScreen to={useTrackerState(currentMission) ? '/' : '/onboarding'} />;

@@ -3,13 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { AutomaticNavigation } from '@/components/shell/AutomaticNavigation';
 import { Launch } from '@/components/shell/Launch';
-import { SheetWarmUp } from '@/components/shell/SheetWarmUp';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { colors } from '@/constants/colors';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { durations } from '@/constants/motion';
 import { useTrackerState } from '@/hooks/useTracker';
-import { currentMission } from '@/lib/domain/books';
+import { currentMission } from '@/lib/domain/missions/books';
 
 export { FailureScreen as ErrorBoundary } from '@/components/shell/FailureScreen';
 
@@ -34,10 +33,15 @@ function Routes() {
           <Stack.Screen name="milestones" />
           <Stack.Screen name="mission/edit" />
           <Stack.Screen name="mission/new" />
+          <Stack.Screen name="past-missions" />
+          <Stack.Screen name="import" />
+          <Stack.Screen name="errors" />
           <Stack.Screen name="presets" />
+          <Stack.Screen name="reminders" />
           <Stack.Screen name="celebration" options={{ animation: 'fade' }} />
           <Stack.Screen name="log" options={SHEET} />
           <Stack.Screen name="entry/[id]" options={SHEET} />
+          <Stack.Screen name="workings" options={SHEET} />
           <Stack.Screen name="add-milestone" options={SHEET} />
           <Stack.Screen name="delete-all" options={SHEET} />
         </Stack.Protected>
@@ -45,7 +49,6 @@ function Routes() {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-      <SheetWarmUp />
       {hasMission && <AutomaticNavigation />}
     </OverlayHost>
   );

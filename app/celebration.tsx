@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Celebration } from '@/components/milestones/Celebration';
 import { LeaveScreen } from '@/components/ui/LeaveScreen';
 import { useTracker } from '@/hooks/useTracker';
-import { awaitsCelebration } from '@/lib/domain/milestones';
+import { awaitsCelebration } from '@/lib/domain/missions/milestones';
 
 export default function CelebrationScreen() {
   const { store } = useTracker();

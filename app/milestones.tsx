@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { MilestoneRow } from '@/components/milestones/MilestoneRow';
 import { Button } from '@/components/ui/Button';
-import { Card, Section } from '@/components/ui/Card';
-import { Page, PageTitle } from '@/components/ui/Page';
+import { Section } from '@/components/ui/Card';
+import { ListPage, PageTitle } from '@/components/ui/Page';
 import { useMoney } from '@/hooks/useLocale';
 import { useProgress, useTrackerState } from '@/hooks/useTracker';
+import { isolated } from '@/lib/domain/text/text';
 
 export default function MilestonesScreen() {
   const milestones = useTrackerState((state) => state.milestones);
@@ -13,7 +14,11 @@ export default function MilestonesScreen() {
   const money = useMoney();
 
   return (
-    <Page
+    <ListPage
+      items={milestones}
+      renderItem={(milestone) => (
+        <MilestoneRow milestone={milestone} last={milestone === milestones.at(-1)} />
+      )}
       footer={
         <Button
           large
@@ -25,18 +30,7 @@ export default function MilestonesScreen() {
       }
     >
       <PageTitle back>Milestones</PageTitle>
-      <Section title={mission.name} aside={`${money(pace.earnedMinor)} earned`}>
-        <Card style={{ gap: 0 }}>
-          {milestones.map((milestone) => (
-            <MilestoneRow
-              key={milestone.id}
-              milestone={milestone}
-              earnedMinor={pace.earnedMinor}
-              last={milestone === milestones.at(-1)}
-            />
-          ))}
-        </Card>
-      </Section>
-    </Page>
+      <Section title={isolated(mission.name)} aside={`${money(pace.earnedMinor)} earned`} />
+    </ListPage>
   );
 }

@@ -1,11 +1,15 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { View } from 'react-native';
 import { MissionForm } from '@/components/mission/MissionForm';
-import { RestoreRow } from '@/components/settings/RestoreRow';
-import { Card } from '@/components/ui/Card';
+import { useRestore } from '@/components/settings/useRestore';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
+import { useTracker } from '@/hooks/useTracker';
 
 export default function Onboarding() {
+  const tracker = useTracker();
+  const { restore, busy } = useRestore();
   const heading = (
     <View style={{ gap: space.sm, paddingTop: space.sm }}>
       <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
@@ -21,10 +25,15 @@ export default function Onboarding() {
   );
 
   return (
-    <MissionForm glow heading={heading}>
-      <Card flush>
-        <RestoreRow hint="Bring your records from another phone" />
-      </Card>
+    <MissionForm glow heading={heading} command={tracker.startMission}>
+      <Button
+        testID="restore-backup"
+        look="quiet"
+        label="Restore a backup"
+        glyph={ArchiveRestore}
+        busy={busy}
+        onPress={restore}
+      />
     </MissionForm>
   );
 }

@@ -6,5 +6,7 @@ export const GUTTER = 16;
 export const CARD_PADDING = 20;
 export const TOUCH_TARGET = 44;
 export const TAB_BAR_HEIGHT = 64;
+export const SHEET_HEADER_HEIGHT = 52;
+export const LARGE_BUTTON_HEIGHT = 54;
 /** The app's width in a wide browser window. */
 export const COLUMN_WIDTH = 480;

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { noteError } from '@/lib/tracker/errorLog';
 
 /**
- * Reads from the database whenever `key` changes, keeping the last answer until the next arrives.
- * A null key pauses it. A failed read goes to the error boundary, which offers Retry.
+ * Reads whenever `key` changes, keeping the last outcome until the next arrives. A null key pauses it.
+ * A failure is logged under `activity` and returned, so that only the part which asked goes without.
  */
-export function useQuery<Answer>(key: string | null, read: () => Promise<Answer>): Answer | undefined {
-  const [result, setResult] = useState<{ answer?: Answer; error?: unknown }>({});
+export function useQuery<Answer>(activity: string, key: string | null, read: () => Promise<Answer>) {
+  const [outcome, setOutcome] = useState<{ answer?: Answer; error?: unknown }>({});
   const readLatest = useEffectEvent(read);
   const previous = useRef(Promise.resolve());
 
@@ -13,19 +14,20 @@ export function useQuery<Answer>(key: string | null, read: () => Promise<Answer>
     if (key === null) return;
     let wanted = true;
     // Waiting for the read before lets fast typing skip the keys in between.
-    previous.current = previous.current.then(async () => {
-      if (!wanted) return;
-      const outcome = await readLatest().then(
-        (answer) => ({ answer }),
-        (error: unknown) => ({ error }),
-      );
-      if (wanted) setResult(outcome);
-    });
+    previous.current = previous.current
+      .then(async () => {
+        if (!wanted) return;
+        const answer = await readLatest();
+        if (wanted) setOutcome({ answer });
+      })
+      .catch((error: unknown) => {
+        noteError(activity, error);
+        if (wanted) setOutcome({ error });
+      });
     return () => {
       wanted = false;
     };
-  }, [key]);
+  }, [activity, key]);
 
-  if (result.error) throw result.error;
-  return result.answer;
+  return outcome;
 }

@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation-duration: 0s !important;
+          transition-duration: 0s !important;
+        }
+      }
     </style>
   </head>
   <body>

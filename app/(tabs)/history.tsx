@@ -1,44 +1,38 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ADD_BUTTON_SIZE, AddButton } from '@/components/history/AddButton';
+import { AddButton } from '@/components/history/AddButton';
 import { HistoryList } from '@/components/history/HistoryList';
 import { HistorySearch } from '@/components/history/HistorySearch';
-import { TotalsLine } from '@/components/history/TotalsLine';
+import { MatchSummary } from '@/components/history/MatchSummary';
+import { Problem } from '@/components/ui/Field';
 import { PageTitle, useTabInsets } from '@/components/ui/Page';
+import { rowStyles } from '@/components/ui/Row';
 import { GUTTER, space } from '@/constants/layout';
 import { useHistory } from '@/hooks/useHistory';
-import type { Source } from '@/lib/domain/records';
-import { countedEntries } from '@/lib/domain/text';
+import { isFiltering } from '@/lib/domain/entries/search';
+import type { Source } from '@/lib/domain/records/records';
+import { explainFailure } from '@/lib/tracker/failures';
 
 export default function HistoryScreen() {
   const [query, setQuery] = useState('');
   const [source, setSource] = useState<Source | null>(null);
-  const { history, loadMore } = useHistory(query, source);
+  const { history, error, loadMore } = useHistory(query, source);
   const { top, aboveBar } = useTabInsets();
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <View style={styles.header}>
-        <PageTitle>History</PageTitle>
+        <View style={rowStyles.line}>
+          <PageTitle>History</PageTitle>
+          <AddButton />
+        </View>
         <HistorySearch query={query} source={source} onQuery={setQuery} onSource={setSource} />
-        {history?.matches && (
-          <TotalsLine
-            testID="match-summary"
-            aria-live="polite"
-            label={[countedEntries(history.matches.count), history.filter.source].filter(Boolean).join(' · ')}
-            totals={history.matches.totals}
-            color="text"
-          />
+        {history && isFiltering(history.filter) && <MatchSummary history={history} />}
+        {error !== undefined && (
+          <Problem>{explainFailure(error, 'History could not be read. Open it again to retry.')}</Problem>
         )}
       </View>
-      {history && (
-        <HistoryList
-          history={history}
-          onNearEnd={loadMore}
-          bottomRoom={aboveBar + ADD_BUTTON_SIZE + space.md}
-        />
-      )}
-      <AddButton bottom={aboveBar} />
+      {history && <HistoryList history={history} onNearEnd={loadMore} bottomRoom={aboveBar} />}
     </View>
   );
 }

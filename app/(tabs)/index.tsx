@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { EndedActions } from '@/components/home/EndedActions';
+import { Headline } from '@/components/home/Headline';
 import { MissionHeader } from '@/components/home/MissionHeader';
-import { Outlook } from '@/components/home/Outlook';
+import { Offer } from '@/components/home/Offer';
 import { ProgressCard } from '@/components/home/ProgressCard';
-import { RequiredDaily } from '@/components/home/RequiredDaily';
+import { TodayCard } from '@/components/home/TodayCard';
 import { Button } from '@/components/ui/Button';
 import { TabPage } from '@/components/ui/Page';
+import { useProgress } from '@/hooks/useTracker';
 
 export default function CommandCenter() {
+  const { today } = useProgress();
   return (
     <TabPage
       footer={
@@ -22,10 +25,11 @@ export default function CommandCenter() {
       }
     >
       <MissionHeader />
-      <RequiredDaily />
+      <Headline />
+      {today && <TodayCard today={today} />}
       <EndedActions />
       <ProgressCard />
-      <Outlook />
+      <Offer />
     </TabPage>
   );
 }

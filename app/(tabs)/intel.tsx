@@ -6,7 +6,7 @@ import { WeekChart } from '@/components/intel/WeekChart';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageTitle, TabPage } from '@/components/ui/Page';
 import { useProgress, useTrackerState } from '@/hooks/useTracker';
-import { entryCount } from '@/lib/domain/books';
+import { entryCount } from '@/lib/domain/missions/books';
 
 export default function IntelScreen() {
   const missionHasEntries = useProgress().ledger.instants.length > 0;
@@ -22,7 +22,7 @@ export default function IntelScreen() {
           hint="Your week, best day and projected finish will show here."
         />
       )}
-      {missionHasEntries && <WeekChart />}
+      {anyEntries && <WeekChart />}
       {missionHasEntries && <StatTiles />}
       {anyEntries && <SourceBreakdown />}
       {anyEntries && <ExportButton />}

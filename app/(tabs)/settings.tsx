@@ -1,6 +1,8 @@
 import { DataSettings } from '@/components/settings/DataSettings';
 import { MissionSettings } from '@/components/settings/MissionSettings';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
+import { RestDays } from '@/components/settings/RestDays';
+import { Section } from '@/components/ui/Card';
 import { PageTitle, TabPage } from '@/components/ui/Page';
 
 export default function SettingsScreen() {
@@ -8,7 +10,10 @@ export default function SettingsScreen() {
     <TabPage>
       <PageTitle>Settings</PageTitle>
       <MissionSettings />
-      <ReminderSettings />
+      <RestDays />
+      <Section title="Reminders">
+        <ReminderSettings />
+      </Section>
       <DataSettings />
     </TabPage>
   );

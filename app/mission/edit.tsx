@@ -1,11 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { MissionForm } from '@/components/mission/MissionForm';
-import { goBack } from '@/components/ui/navigation';
-import { PageTitle } from '@/components/ui/Page';
-import { useMission } from '@/hooks/useTracker';
+import { EditMission } from '@/components/mission/EditMission';
 
-export default function EditMission() {
-  const extending = useLocalSearchParams<{ extend?: string }>().extend !== undefined;
-  const heading = <PageTitle back>{extending ? 'Extend deadline' : 'Edit mission'}</PageTitle>;
-  return <MissionForm heading={heading} edited={useMission()} extending={extending} onSaved={goBack} />;
+export default function EditMissionScreen() {
+  return <EditMission extending={useLocalSearchParams<{ extend?: string }>().extend !== undefined} />;
 }

@@ -1,25 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
-import { MissionForm } from '@/components/mission/MissionForm';
-import { goToTab } from '@/components/ui/navigation';
-import { PageTitle } from '@/components/ui/Page';
-import { Text } from '@/components/ui/Text';
-import { CURRENCY_CODES } from '@/lib/domain/currencies';
+import { useState } from 'react';
+import { NewMission } from '@/components/mission/NewMission';
+import { useLocale } from '@/hooks/useLocale';
+import { useMission, useNow } from '@/hooks/useTracker';
+import { repeatDates } from '@/lib/domain/missions/repeat';
+import { amountEditor } from '@/lib/domain/money/amountEditing';
 
-export default function NewMission() {
-  const { currency } = useLocalSearchParams<{ currency?: string }>();
-  const heading = (
-    <>
-      <PageTitle back>New mission</PageTitle>
-      <Text variant="caption" color="muted">
-        Starting it ends your current mission, whose entries stay in History.
-      </Text>
-    </>
-  );
-  return (
-    <MissionForm
-      heading={heading}
-      currency={CURRENCY_CODES.find((code) => code === currency)}
-      onSaved={() => goToTab('/')}
-    />
-  );
+export default function NewMissionScreen() {
+  const repeats = useLocalSearchParams<{ repeat?: string }>().repeat !== undefined;
+  const { format, firstWeekday } = useLocale();
+  const now = useNow();
+  // Read once: saving makes another mission the current one.
+  const [old] = useState(useMission());
+  if (!repeats) return <NewMission />;
+
+  const { startOn, deadlineAt } = repeatDates(old, now, firstWeekday);
+  const target = amountEditor(old.currency, format).of(old.targetMinor);
+  return <NewMission repeats prefilled={{ name: old.name, target, start: startOn, deadline: deadlineAt }} />;
 }

@@ -1,22 +1,30 @@
-import { type ComponentType, useEffect } from 'react';
+import { type ComponentType, useEffect, useId } from 'react';
 import { create } from 'zustand';
-import { preload } from '@/lib/device/preload';
+import { noteError } from '@/lib/tracker/errorLog';
 import type { DrawingProps } from './shapes';
 
 /** Shows the same shapes until Skia's 8 MB have loaded, and for good where it cannot run. */
 function SvgDrawing({ width, height, shapes }: DrawingProps) {
+  const id = useId();
   return (
     <svg aria-hidden width={width} height={height}>
-      {shapes.map(({ path, color, strokeWidth, dashes }, index) => (
-        <path
-          key={index}
-          d={path}
-          fill={strokeWidth ? 'none' : color}
-          stroke={color}
-          strokeWidth={strokeWidth ?? 0}
-          strokeLinecap="round"
-          strokeDasharray={dashes?.join(' ')}
-        />
+      {shapes.map(({ path, color, shadesTo, strokeWidth, dashes }, index) => (
+        <g key={index}>
+          {shadesTo && (
+            <linearGradient id={id + index} gradientUnits="userSpaceOnUse" x2={0} y2={height}>
+              <stop stopColor={color} />
+              <stop stopColor={shadesTo} offset={1} />
+            </linearGradient>
+          )}
+          <path
+            d={path}
+            fill={strokeWidth ? 'none' : color}
+            stroke={shadesTo ? `url(#${id + index})` : color}
+            strokeWidth={strokeWidth ?? 0}
+            strokeLinecap="round"
+            strokeDasharray={dashes?.join(' ')}
+          />
+        </g>
       ))}
     </svg>
   );
@@ -32,10 +40,16 @@ async function switchToSkia(): Promise<void> {
   useRenderer.setState({ Renderer: (await import('./SkiaDrawing')).SkiaDrawing });
 }
 
-let loading: ReturnType<typeof preload> | undefined;
+/** Long enough for the first figures to be drawn. */
+const AFTER_LAUNCH = 200;
+
+let loading: ReturnType<typeof setTimeout> | undefined;
 
 function loadSkiaOnce(): void {
-  loading ??= preload(switchToSkia);
+  loading ??= setTimeout(
+    () => switchToSkia().catch((error) => noteError('Loading the charts', error)),
+    AFTER_LAUNCH,
+  );
 }
 
 export function Drawing(props: DrawingProps) {

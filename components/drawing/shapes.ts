@@ -1,5 +1,3 @@
-import type { SharedValue } from 'react-native-reanimated';
-
 export interface Shape {
   /** SVG path data. */
   path: string;
@@ -7,8 +5,10 @@ export interface Shape {
   /** Left out, the shape is filled. */
   strokeWidth?: number;
   dashes?: number[];
-  /** How much of the path is drawn so far, 0 to 1. */
-  drawn?: SharedValue<number>;
+  /** The colour at the drawing's foot, to which `color` shades from its top. */
+  shadesTo?: string;
+  /** Draws itself from end to end as it appears. */
+  animated?: boolean;
 }
 
 export interface DrawingProps {
@@ -17,12 +17,18 @@ export interface DrawingProps {
   shapes: Shape[];
 }
 
-/** Clockwise from the top. It is drawn in two halves, since one SVG arc cannot close a circle. */
+/** A turn of 0 is at the top, and 0.25 on the right. */
+const onCircle = (center: number, radius: number, turn: number) =>
+  `${center + radius * Math.sin(turn * 2 * Math.PI)} ${center - radius * Math.cos(turn * 2 * Math.PI)}`;
+
+/** It is drawn in two halves, since one SVG arc cannot close a circle. */
 export function arc(center: number, radius: number, fraction: number): string {
-  const to = (turn: number) =>
-    `A${radius} ${radius} 0 0 1 ${center + radius * Math.sin(turn * 2 * Math.PI)} ${center - radius * Math.cos(turn * 2 * Math.PI)}`;
-  return `M${center} ${center - radius} ${to(fraction / 2)} ${to(fraction)}`;
+  const to = (turn: number) => `A${radius} ${radius} 0 0 1 ${onCircle(center, radius, turn)}`;
+  return `M${onCircle(center, radius, 0)} ${to(fraction / 2)} ${to(fraction)}`;
 }
+
+export const spoke = (center: number, inner: number, outer: number, turn: number) =>
+  `M${onCircle(center, inner, turn)} L${onCircle(center, outer, turn)}`;
 
 export function bar(x: number, y: number, width: number, height: number): string {
   const r = Math.min(6, width / 2, height / 2);

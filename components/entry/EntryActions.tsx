@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { confirm } from '@/components/ui/Dialog';
 import { useFormat } from '@/hooks/useLocale';
-import type { Entry } from '@/lib/domain/records';
+import type { Entry } from '@/lib/domain/records/records';
 
 export function EntryActions({
   entry,

@@ -1,88 +1,121 @@
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { AmountInputHandle } from '@/components/ui/AmountField';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
-import { Problem } from '@/components/ui/Field';
 import { SaveButton } from '@/components/ui/SaveButton';
 import { Select } from '@/components/ui/Select';
-import { RouteSheet, sheetStyles } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/layout';
+import { ScreenSheet, sheetStyles } from '@/components/ui/Sheet';
+import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
 import { useNow } from '@/hooks/useTracker';
-import { timingRemark } from '@/lib/domain/entry';
-import { pressKey } from '@/lib/domain/keypad';
-import { SOURCES } from '@/lib/domain/records';
-import { AmountInput } from './AmountInput';
+import { timingRemark } from '@/lib/domain/entries/entry';
+import { NO_AMOUNT } from '@/lib/domain/money/amountEditing';
+import { isCurrent, SOURCES } from '@/lib/domain/records/records';
+import { dayEarlier, dayOf } from '@/lib/domain/time/calendar';
 import { EntryActions } from './EntryActions';
+import { EntryMessage } from './EntryMessage';
 import { Keypad } from './Keypad';
+import { LargeAmount } from './LargeAmount';
+import { MissionChoice } from './MissionChoice';
 import { NoteInput } from './NoteInput';
 import { PresetChips } from './PresetChips';
 import { type EntryFormProps, useEntryForm } from './useEntryForm';
+import { useKeypadTurn } from './useKeypadTurn';
 
-// A browser spells out the whole date, where a phone says "Today".
-const [SOURCE_WIDTH, DATE_WIDTH] = Platform.OS === 'web' ? [128, 200] : [160, 160];
+// A browser spells out the whole date, where a phone says "Today" and pads its picker.
+const [SOURCE_WIDTH, DATE_WIDTH] = Platform.OS === 'web' ? [104, 174] : [140, 140];
 const ROOMY_HEIGHT = 800;
 /** Below this the keypad scrolls with the fields, which it would otherwise crowd out. */
 const PINNED_KEYPAD_HEIGHT = 560;
 
 export function EntrySheet(props: EntryFormProps) {
   const { edited } = props;
-  const { mission, values, problem, setAmountText, setSource, setNote, setOccurredAt, save, remove } =
-    useEntryForm(props);
+  const form = useEntryForm(props);
+  const { values, amount, when, mission, change } = form;
   const { currency } = mission;
   const now = useNow();
   const { height, fontScale } = useWindowDimensions();
   const compact = height / fontScale < ROOMY_HEIGHT;
   const keypadPinned = height / fontScale >= PINNED_KEYPAD_HEIGHT;
 
-  // Not simply the note's focus: bringing the keypad back on blur would move Save from under the finger.
-  const [writingNote, setWritingNote] = useState(false);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => {
-      setWritingNote(false);
-      // Android hides its keyboard without a blur, and the next tap on the note must count as a focus.
-      if (Platform.OS === 'android') Keyboard.dismiss();
-    });
-    return () => subscription.remove();
-  }, []);
-
+  const amountInput = useRef<AmountInputHandle>(null);
+  const { writingNote, showKeypad, hideKeypad } = useKeypadTurn(amountInput);
   const scroller = useRef<ScrollView>(null);
   const keepNoteInView = () => writingNote && scroller.current?.scrollToEnd({ animated: false });
 
-  const when = values.occurredAt ?? edited?.occurredAt ?? now;
-  const remark = timingRemark(when, mission, now);
+  function pressKey(key: string) {
+    amountInput.current?.press(key);
+    showKeypad();
+  }
+
+  function attempt(save: () => void) {
+    if (amount.unreadable) showKeypad();
+    save();
+  }
+
+  const isYesterday = dayOf(when) === dayOf(now) - 1;
+  const actions = edited ? (
+    <EntryActions entry={edited} currency={currency} onDelete={form.remove} />
+  ) : (
+    <Chip
+      testID="entry-yesterday"
+      label="Yesterday"
+      selected={isYesterday}
+      onPress={() => change({ when: isYesterday ? undefined : dayEarlier(now) })}
+    />
+  );
   const keypad = !writingNote && (
     <Keypad
       currency={currency}
       compact={compact}
-      onKey={(key) => setAmountText((text) => pressKey(text, key))}
+      onKey={pressKey}
+      onClear={() => change({ amount: NO_AMOUNT })}
+    />
+  );
+  // A key that cannot be used is questioned at once. An amount that is only unfinished is not.
+  const slip =
+    amount.unreadable && /[^0.,]/.test(values.amount.typed)
+      ? `${amount.unreadable} Hold backspace to clear.`
+      : undefined;
+  // Where the amount may be scrolled out of sight, its message stands by Save instead.
+  const fieldsScroll = writingNote || !keypadPinned;
+  const message = (
+    <EntryMessage
+      keepsRoom={!fieldsScroll}
+      problem={slip ?? form.problem}
+      saved={values.amount.typed ? undefined : form.savedLast}
+      remark={timingRemark(when, mission, now)}
     />
   );
 
   return (
-    <RouteSheet
-      title={edited ? 'Edit entry' : 'Log income'}
-      actions={edited && <EntryActions entry={edited} currency={currency} onDelete={remove} />}
-    >
+    <ScreenSheet title={edited ? 'Edit entry' : 'Log income'} actions={actions}>
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         onLayout={keepNoteInView}
         onContentSizeChange={keepNoteInView}
-        contentContainerStyle={[sheetStyles.body, styles.body]}
+        contentContainerStyle={[styles.fields, { gap: compact ? space.xs : space.sm }]}
       >
-        <AmountInput
+        <LargeAmount
+          ref={amountInput}
           currency={currency}
           compact={compact}
-          value={values.amountText}
-          onChangeText={setAmountText}
-          onFocus={() => setWritingNote(false)}
-          onSubmitEditing={save}
+          value={values.amount}
+          onChange={(text) => change({ amount: text })}
+          onFocus={showKeypad}
+          onSubmitEditing={form.save}
         />
+        {!fieldsScroll && message}
+        {(edited || values.missionId !== undefined || !isCurrent(mission)) && (
+          <MissionChoice mission={mission} onChoose={(missionId) => change({ missionId })} />
+        )}
         <PresetChips
           currency={currency}
           compact={compact}
-          chosenMinor={values.amountMinor}
-          onChoose={setAmountText}
+          chosenMinor={amount.minor}
+          onChoose={(text) => change({ amount: text })}
         />
         <View style={styles.pair}>
           <View style={{ flexGrow: 1, flexBasis: SOURCE_WIDTH * fontScale }}>
@@ -91,45 +124,59 @@ export function EntrySheet(props: EntryFormProps) {
               label="Source"
               options={SOURCES}
               value={values.source}
-              onChange={setSource}
+              onChange={(source) => change({ source })}
             />
           </View>
-          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: DATE_WIDTH * fontScale }}>
+          <View style={{ flexGrow: 2, flexShrink: 1, flexBasis: DATE_WIDTH * fontScale }}>
             <DateField
               testID="entry-when"
               label="Date and time"
               mode="datetime"
               value={when}
-              onChange={setOccurredAt}
+              onChange={(chosen) => change({ when: chosen })}
             />
           </View>
         </View>
-        {remark !== undefined && (
-          <Text variant="small" color="amber">
-            {remark}
-          </Text>
-        )}
         <NoteInput
           note={values.note}
           source={values.source}
-          writing={writingNote}
-          onChange={setNote}
-          onFocus={() => setWritingNote(true)}
+          onChange={(note) => change({ note })}
+          onFocus={hideKeypad}
         />
         {!keypadPinned && keypad}
       </ScrollView>
-      <View style={sheetStyles.footer}>
+      <View style={[sheetStyles.footer, compact && styles.compactFooter]}>
         {keypadPinned && keypad}
-        <Problem testID="entry-error" centered>
-          {problem}
-        </Problem>
-        <SaveButton testID="entry-save" amountMinor={values.amountMinor} currency={currency} onPress={save} />
+        {fieldsScroll && message}
+        <View style={styles.buttons}>
+          {!edited && (
+            <Button
+              testID="entry-save-more"
+              look="secondary"
+              label="Save and add another"
+              lines={['Save and ', 'add another']}
+              onPress={() => attempt(form.saveAndAddAnother)}
+              style={styles.another}
+            />
+          )}
+          <SaveButton
+            testID="entry-save"
+            amountMinor={amount.minor}
+            currency={currency}
+            onPress={() => attempt(form.save)}
+            style={[styles.save, compact && { minHeight: TOUCH_TARGET }]}
+          />
+        </View>
       </View>
-    </RouteSheet>
+    </ScreenSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.sm },
+  fields: { paddingHorizontal: GUTTER, paddingBottom: 2 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  compactFooter: { gap: space.xs, paddingTop: 2 },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  another: { width: '36%', paddingHorizontal: space.sm, paddingVertical: 0 },
+  save: { flex: 1 },
 });

@@ -5,13 +5,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
 import { corner, space, TOUCH_TARGET } from '@/constants/layout';
-import { useFormat } from '@/hooks/useLocale';
+import { useTypingFormat } from '@/hooks/useLocale';
 import { feelTap } from '@/lib/device/haptics';
-import { currencyOf } from '@/lib/domain/currencies';
-import { BACKSPACE } from '@/lib/domain/keypad';
+import { BACKSPACE, extraKeys } from '@/lib/domain/money/amountEditing';
 
 const SPOKEN: Record<string, string> = {
-  [BACKSPACE]: 'Delete last digit',
+  [BACKSPACE]: 'Backspace. Hold to clear',
   '.': 'Decimal point',
   ',': 'Decimal comma',
 };
@@ -20,11 +19,11 @@ interface KeypadProps {
   currency: string;
   compact: boolean;
   onKey: (key: string) => void;
+  onClear: () => void;
 }
 
-export function Keypad({ currency, compact, onKey }: KeypadProps) {
-  const format = useFormat();
-  const extraKey = currencyOf(currency).decimals ? format.decimalMark() : '000';
+export function Keypad({ currency, compact, onKey, onClear }: KeypadProps) {
+  const lastRow = [...extraKeys(currency, useTypingFormat()), '0', BACKSPACE];
 
   function press(key: string) {
     feelTap();
@@ -33,15 +32,17 @@ export function Keypad({ currency, compact, onKey }: KeypadProps) {
 
   return (
     <View style={[styles.keypad, compact && styles.compactKeypad]}>
-      {[...'123456789', extraKey, '0', BACKSPACE].map((key) => (
+      {[...'123456789', ...lastRow].map((key) => (
         // Someone with a keyboard types the amount, so Tab goes straight past the keys.
         <Touchable
+          steady
           key={key}
-          testID={`key-${key}`}
+          testID={`key-${key === BACKSPACE ? 'backspace' : key}`}
           tabIndex={-1}
           aria-label={SPOKEN[key]}
           onPress={() => press(key)}
-          style={[styles.key, compact && styles.compactKey]}
+          onLongPress={key === BACKSPACE ? onClear : undefined}
+          style={[styles.key, compact && styles.compactKey, lastRow.includes(key) && styles.inLastRow]}
         >
           {key === BACKSPACE ? (
             <Icon glyph={Delete} size={24} color="text" />
@@ -62,12 +63,13 @@ const styles = StyleSheet.create({
   key: {
     flexBasis: '30%',
     flexGrow: 1,
-    minHeight: 52,
+    minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.key,
     backgroundColor: colors.raised,
   },
   compactKey: { minHeight: TOUCH_TARGET },
+  inLastRow: { flexBasis: '20%' },
   digit: { fontSize: 22, flexShrink: 0, userSelect: 'none' },
 });

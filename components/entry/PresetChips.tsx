@@ -1,32 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/ChipStrip';
 import { space } from '@/constants/layout';
-import { useFormat } from '@/hooks/useLocale';
+import { useTypingFormat } from '@/hooks/useLocale';
 import { useMission, useTrackerState } from '@/hooks/useTracker';
-import { ChipStrip } from './ChipStrip';
+import { amountEditor, type AmountText } from '@/lib/domain/money/amountEditing';
 
 interface PresetChipsProps {
   currency: string;
-  chosenMinor: number | undefined;
+  chosenMinor: number;
   compact: boolean;
-  onChoose: (text: string) => void;
+  onChoose: (amount: AmountText) => void;
 }
 
 export function PresetChips({ currency, chosenMinor, compact, onChoose }: PresetChipsProps) {
   const presets = useTrackerState((state) => state.presets);
   const mission = useMission();
-  const format = useFormat();
+  const format = useTypingFormat();
   // Presets are in the current currency, which an earlier mission's entry may not share.
   if (presets.length === 0 || mission.currency !== currency) return null;
 
   const chips = presets.map(({ id, amountMinor }) => (
     <Chip
+      steady
       key={id}
       testID={`preset-${amountMinor}`}
       variant="smallMoney"
       label={format.figure(amountMinor, currency)}
       selected={amountMinor === chosenMinor}
-      onPress={() => onChoose(format.editable(amountMinor, currency))}
+      onPress={() => onChoose({ ...amountEditor(currency, format).of(amountMinor), suggested: true })}
       style={[styles.chip, !compact && styles.third]}
     />
   ));

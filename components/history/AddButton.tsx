@@ -4,26 +4,22 @@ import { StyleSheet } from 'react-native';
 import { IconWell } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
-import { corner, GUTTER } from '@/constants/layout';
+import { corner, space } from '@/constants/layout';
 
-export const ADD_BUTTON_SIZE = 54;
+const SIZE = 54;
 
-export function AddButton({ bottom }: { bottom: number }) {
+/** It stands beside the title, where it can cover no amount. */
+export function AddButton() {
   return (
-    <Touchable
-      aria-label="Log income"
-      onPress={() => router.navigate('/log')}
-      style={[styles.button, { bottom }]}
-    >
-      <IconWell glyph={Plus} size={ADD_BUTTON_SIZE} fill="green" color="onGreen" bold />
+    <Touchable aria-label="Log income" onPress={() => router.navigate('/log')} style={styles.button}>
+      <IconWell glyph={Plus} size={SIZE} fill="green" color="onGreen" bold />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    position: 'absolute',
-    right: GUTTER,
+    marginVertical: -space.xs,
     borderRadius: corner.pill,
     boxShadow: `0 4px 20px ${colors.greenGlow}`,
   },

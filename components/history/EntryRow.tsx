@@ -1,30 +1,30 @@
-import { router } from 'expo-router';
-import { Text as Span, StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as Span, View } from 'react-native';
+import { Figure } from '@/components/ui/Figure';
 import { IconWell } from '@/components/ui/Icon';
+import { openEntry } from '@/components/ui/navigation';
 import { rowStyles } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
 import { corner, space } from '@/constants/layout';
 import { useFormat } from '@/hooks/useLocale';
-import { useTrackerState } from '@/hooks/useTracker';
-import type { HistoryRow } from '@/lib/domain/history';
-import { isCurrent } from '@/lib/domain/records';
-import { matchesAmount, type SearchTerm, splitByMatches } from '@/lib/domain/search';
+import { excerptOf, type Run, splitByMatches } from '@/lib/domain/entries/highlight';
+import type { HistoryRow } from '@/lib/domain/entries/history';
+import { matchesAmount, type SearchTerm } from '@/lib/domain/entries/search';
+import { isCurrent } from '@/lib/domain/records/records';
+import { isolated } from '@/lib/domain/text/text';
 import { SOURCE_GLYPHS } from './sourceGlyphs';
 
-function highlighted(text: string, terms: SearchTerm[]) {
-  if (terms.length === 0) return text;
-  return splitByMatches(text, terms).map((run, index) =>
-    run.matched ? (
+const highlighted = (runs: Run[]) =>
+  runs.map(({ text, matched }, index) =>
+    matched ? (
       <Span key={index} testID="match" style={styles.match}>
-        {run.text}
+        {text}
       </Span>
     ) : (
-      run.text
+      text
     ),
   );
-}
 
 export function EntryRow({
   row,
@@ -33,38 +33,38 @@ export function EntryRow({
   row: Extract<HistoryRow, { kind: 'entry' }>;
   terms: SearchTerm[];
 }) {
-  const { entry, mission, opensDay, closesDay } = row;
+  const { entry, mission, upcoming, opensDay, closesDay } = row;
   const format = useFormat();
-  const upcoming = useTrackerState((state) => entry.occurredAt > state.now);
+  const title = splitByMatches(entry.note ?? entry.source, terms);
+  const titleMatches = title.some(({ matched }) => matched);
 
   return (
     <Touchable
       testID="entry-row"
-      onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
+      onPress={() => openEntry(entry.id)}
       style={[rowStyles.row, styles.row, opensDay && styles.first, closesDay && styles.last]}
     >
       <IconWell glyph={SOURCE_GLYPHS[entry.source]} size={40} square />
       <View style={[rowStyles.words, rowStyles.line]}>
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
-            {highlighted(entry.note ?? entry.source, terms)}
+          <Text variant="strong" numberOfLines={titleMatches ? undefined : 2} style={styles.title}>
+            {highlighted(titleMatches ? excerptOf(title) : title)}
           </Text>
           <Text variant="meta" color="muted">
-            {highlighted(entry.source, terms)}
-            {` · ${format.time(entry.occurredAt)}`}
+            {entry.note !== null && [highlighted(splitByMatches(entry.source, terms)), ' · ']}
+            {format.time(entry.occurredAt)}
             {upcoming && <Span style={styles.upcoming}> · Upcoming</Span>}
           </Text>
           {!isCurrent(mission) && (
-            <Text variant="small" color="muted">{`Earlier mission: ${mission.name}`}</Text>
+            <Text variant="small" color="muted">{`Earlier mission: ${isolated(mission.name)}`}</Text>
           )}
         </View>
-        <Text
-          variant="money"
+        <Figure
           color="green"
           style={matchesAmount(terms, entry.amountMinor, mission.currency) && styles.match}
         >
           {format.money(entry.amountMinor, mission.currency)}
-        </Text>
+        </Figure>
       </View>
     </Touchable>
   );
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
-  title: { fontSize: 15, textAlign: 'left' },
+  title: { fontSize: 15, textAlign: 'left', writingDirection: 'auto' },
   upcoming: { color: colors.amber },
   match: { color: colors.green, backgroundColor: colors.greenTint },
 });

@@ -1,10 +1,12 @@
+import { useScrollToTop } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useRef } from 'react';
 import { FlatList, Platform } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GUTTER } from '@/constants/layout';
-import type { HistoryRow } from '@/lib/domain/history';
+import type { HistoryRow } from '@/lib/domain/entries/history';
+import { isFiltering } from '@/lib/domain/entries/search';
 import type { History } from '@/lib/tracker/queries';
 import { EntryRow } from './EntryRow';
 import { DayHeading } from './TotalsLine';
@@ -17,11 +19,12 @@ interface HistoryListProps {
 
 export function HistoryList({ history, onNearEnd, bottomRoom }: HistoryListProps) {
   const list = useRef<FlatList<HistoryRow>>(null);
+  useScrollToTop(list);
   const search = JSON.stringify(history.filter);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
   if (history.rows.length === 0) {
-    return history.matches ? (
+    return isFiltering(history.filter) ? (
       <EmptyState
         glyph={Search}
         title="No entries match"
@@ -50,8 +53,6 @@ export function HistoryList({ history, onNearEnd, bottomRoom }: HistoryListProps
       }
       initialNumToRender={11}
       windowSize={5}
-      // Keys by position let a search reuse the rows on screen instead of rebuilding them.
-      keyExtractor={(_, index) => String(index)}
       // Not onEndReached, which would fetch and draw a second page after every keystroke.
       onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
         if (contentOffset.y > Math.max(0, contentSize.height - 3 * layoutMeasurement.height)) onNearEnd();

@@ -1,9 +1,11 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { IconButton } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { type Source, SOURCES } from '@/lib/domain/records';
+import { sourceNamedBy } from '@/lib/domain/entries/search';
+import { type Source, SOURCES } from '@/lib/domain/records/records';
 
 const CHOICES = [
   { value: null, label: 'All sources' },
@@ -19,6 +21,13 @@ interface HistorySearchProps {
 
 export function HistorySearch({ query, source, onQuery, onSource }: HistorySearchProps) {
   const [choosing, setChoosing] = useState(false);
+  const named = sourceNamedBy(query);
+
+  function filterInstead(chosen: Source) {
+    onQuery('');
+    onSource(chosen);
+  }
+
   return (
     <>
       <SearchBox testID="history-search" label="Search entries" value={query} onChange={onQuery}>
@@ -30,6 +39,13 @@ export function HistorySearch({ query, source, onQuery, onSource }: HistorySearc
           onPress={() => setChoosing(true)}
         />
       </SearchBox>
+      {named && (
+        <Chip
+          testID="source-offer"
+          label={`Show only the source ${named}`}
+          onPress={() => filterInstead(named)}
+        />
+      )}
       {choosing && (
         <ChoiceSheet
           title="Filter by source"

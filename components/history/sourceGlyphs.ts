@@ -5,7 +5,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Glyph } from '@/components/ui/Icon';
-import type { Source } from '@/lib/domain/records';
+import type { Source } from '@/lib/domain/records/records';
 
 export const SOURCE_GLYPHS: Record<Source, Glyph> = {
   Business: Briefcase,

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/layout';
@@ -9,6 +10,14 @@ export function EndedActions() {
   if (status === 'active') return null;
   return (
     <View style={styles.actions}>
+      <Button
+        testID="repeat-mission"
+        look="secondary"
+        label="Repeat"
+        glyph={Repeat}
+        style={styles.action}
+        onPress={() => router.navigate('/mission/new?repeat=1')}
+      />
       {status === 'missed' && (
         <Button
           look="secondary"

@@ -1,62 +1,87 @@
+import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Ring } from '@/components/drawing/Ring';
 import { Card } from '@/components/ui/Card';
-import { Figure, widthInEms } from '@/components/ui/Figure';
+import { Figure } from '@/components/ui/Figure';
+import { useTabInsets } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { CARD_PADDING, space } from '@/constants/layout';
-import { useMoney } from '@/hooks/useLocale';
-import { useProgress } from '@/hooks/useTracker';
+import { space } from '@/constants/layout';
+import { useFormat, useMoney } from '@/hooks/useLocale';
+import { useProgress, useTrackerState } from '@/hooks/useTracker';
+import { amountToGo, nextMilestone, ringTicks } from '@/lib/domain/missions/milestones';
+import { hasEnded } from '@/lib/domain/pace/pace';
+import { countdownText } from '@/lib/domain/pace/paceText';
+import { isolated } from '@/lib/domain/text/text';
+import { CardLink } from './CardLink';
 
 export function ProgressCard() {
-  const { mission, ledger, pace, todayMinor } = useProgress();
+  const progress = useProgress();
+  const { mission, pace, upcomingMinor, now } = progress;
+  const milestones = useTrackerState((state) => state.milestones);
+  const format = useFormat();
   const money = useMoney();
   const { width, fontScale } = useWindowDimensions();
-  // Figures too long to read beside the ring go beneath it.
-  const columnWidth = Math.max(116, 13 * widthInEms(money(mission.targetMinor))) * fontScale;
+  const { isTall } = useTabInsets();
+  const next = nextMilestone(milestones);
 
   return (
-    <Card style={styles.card}>
-      <Ring size={width < 360 ? 104 : 136} percent={pace.percent}>
-        <Figure testID="percent" size={28} centered>{`${pace.percent}%`}</Figure>
-      </Ring>
-      <View style={[styles.figures, { flexBasis: columnWidth }]}>
-        <View>
-          <Text variant="label" color="muted">
-            Earned
-          </Text>
-          <Figure testID="earned" size={24}>
-            {money(pace.earnedMinor)}
-          </Figure>
-          <Text variant="meta" color="muted">{`of ${money(mission.targetMinor)}`}</Text>
-        </View>
-        {ledger.instants.length === 0 ? (
-          <Text variant="control" color="green">
-            Log your first income
-          </Text>
-        ) : (
+    <Card flush>
+      <View style={styles.body}>
+        <Ring
+          size={width < 360 ? 108 : isTall ? 136 : 128}
+          percent={pace.percent}
+          ticks={ringTicks(milestones, mission.targetMinor)}
+          evenPace={hasEnded(pace.status) ? undefined : pace.expectedPercent}
+        >
+          <Figure testID="percent" size={24}>{`${pace.percent}%`}</Figure>
+        </Ring>
+        <View style={[styles.figures, { flexBasis: 120 * fontScale }]}>
           <View>
-            <Text variant="label" color="muted">
-              Today so far
-            </Text>
-            <Figure testID="today" size={16} color={todayMinor > 0 ? 'green' : 'text'}>
-              {money(todayMinor)}
+            <Figure testID="earned" size={24}>
+              {money(pace.earnedMinor)}
             </Figure>
+            <Figure variant="meta" color="muted">{`earned of ${money(mission.targetMinor)}`}</Figure>
+            {upcomingMinor > 0 && (
+              <Figure
+                testID="upcoming"
+                variant="meta"
+                color="amber"
+              >{`${money(upcomingMinor)} upcoming`}</Figure>
+            )}
+            {pace.earnedMinor === 0 && (
+              <Text variant="control" color="green">
+                Log your first income
+              </Text>
+            )}
           </View>
-        )}
+          <View>
+            <Figure testID="countdown" size={20}>
+              {countdownText(progress)}
+            </Figure>
+            <Text variant="meta" color="muted">
+              {format.moment(mission.deadlineAt, now)}
+            </Text>
+          </View>
+        </View>
       </View>
+      <CardLink
+        testID="next-milestone"
+        label={next ? `Next milestone: ${isolated(next.label)}` : 'All milestones reached'}
+        amount={next && `${money(amountToGo(next, pace.earnedMinor))} to go`}
+        onPress={() => router.navigate('/milestones')}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    alignContent: 'center',
+  body: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: CARD_PADDING,
+    gap: space.lg,
+    padding: space.md,
   },
-  figures: { flexGrow: 1, flexShrink: 1, gap: space.lg },
+  figures: { flexGrow: 1, flexShrink: 1, gap: space.sm },
 });

@@ -3,11 +3,16 @@ import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/Toast';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useTracker';
+import { noteError } from '@/lib/tracker/errorLog';
 
 export function ExportButton() {
   const { dataFiles } = useServices();
   const { busy, run } = useAction();
-  const exportCsv = () => run(dataFiles.exportCsv, () => showToast('Export failed, try again', 'failure'));
+  const exportCsv = () =>
+    run(dataFiles.exportCsv, (error) => {
+      noteError('Exporting', error);
+      showToast('Export failed, try again', 'failure');
+    });
 
   return (
     <Button

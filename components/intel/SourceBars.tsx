@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/drawing/Drawing';
 import { bar } from '@/components/drawing/shapes';
+import { Figure } from '@/components/ui/Figure';
 import { rowStyles } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { useMoney } from '@/hooks/useLocale';
-import { sum } from '@/lib/domain/arithmetic';
-import type { SourceShare } from '@/lib/domain/statistics';
+import { sum } from '@/lib/domain/money/arithmetic';
+import type { SourceShare } from '@/lib/domain/pace/statistics';
 
 const THICKNESS = 8;
 
@@ -45,7 +46,7 @@ export function SourceBars({ shares }: { shares: SourceShare[] }) {
           <Text variant="control">
             {source} <Text variant="caption" color="muted">{`${percent}%`}</Text>
           </Text>
-          <Text variant="smallMoney">{money(amountMinor)}</Text>
+          <Figure variant="smallMoney">{money(amountMinor)}</Figure>
         </View>
       ))}
     </View>

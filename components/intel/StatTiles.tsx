@@ -1,14 +1,15 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Figure, widthInEms } from '@/components/ui/Figure';
+import { Figure } from '@/components/ui/Figure';
+import { widthInEms } from '@/components/ui/figureWidth';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useFormat, useMoney } from '@/hooks/useLocale';
 import { useProgress } from '@/hooks/useTracker';
-import { startOfDay } from '@/lib/domain/calendar';
-import type { Format } from '@/lib/domain/format';
-import { type Projection, statisticsOf } from '@/lib/domain/statistics';
-import { counted } from '@/lib/domain/text';
+import { type Projection, statisticsOf } from '@/lib/domain/pace/statistics';
+import type { Format } from '@/lib/domain/text/format';
+import { counted } from '@/lib/domain/text/text';
+import { startOfDay } from '@/lib/domain/time/calendar';
 
 const WIDEST_IN_A_HALF_TILE = 9.5;
 
@@ -23,11 +24,13 @@ function Tile({
   value,
   hint,
   testID,
+  late,
 }: {
   label: string;
   value: string;
   hint: string;
   testID: string;
+  late?: boolean;
 }) {
   const { fontScale } = useWindowDimensions();
   return (
@@ -35,10 +38,10 @@ function Tile({
       <Text variant="meta" color="muted">
         {label}
       </Text>
-      <Figure testID={testID} size={20}>
+      <Figure testID={testID} size={20} color={late ? 'amber' : 'text'}>
         {value}
       </Figure>
-      <Text variant="small" color="muted">
+      <Text variant="small" color={late ? 'amber' : 'muted'}>
         {hint}
       </Text>
     </Card>
@@ -49,7 +52,7 @@ export function StatTiles() {
   const progress = useProgress();
   const format = useFormat();
   const money = useMoney();
-  const { bestDay, bestDayMinor, averageDayMinor, daysActive, daysElapsed, projectedFinish } =
+  const { bestDay, bestDayMinor, averageDayMinor, daysActive, daysElapsed, projectedFinish, daysLate } =
     statisticsOf(progress);
 
   return (
@@ -71,7 +74,8 @@ export function StatTiles() {
         testID="projected-finish"
         label="Projected finish"
         value={projectionText(projectedFinish, format)}
-        hint="At your average"
+        late={daysLate > 0}
+        hint={daysLate ? `${counted(daysLate, 'day')} after the deadline` : 'At your average'}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
+import { Figure } from '@/components/ui/Figure';
 import { IconWell } from '@/components/ui/Icon';
 import { rowStyles } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,19 +12,14 @@ import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { reportFailure } from '@/hooks/useAction';
 import { useFormat, useMoney } from '@/hooks/useLocale';
-import { useTracker } from '@/hooks/useTracker';
-import { amountToGo } from '@/lib/domain/milestones';
-import type { Milestone } from '@/lib/domain/records';
+import { useProgress, useTracker } from '@/hooks/useTracker';
+import { instantOfTotal } from '@/lib/domain/entries/ledger';
+import { amountToGo } from '@/lib/domain/missions/milestones';
+import type { Milestone } from '@/lib/domain/records/records';
+import { isolated, quoted } from '@/lib/domain/text/text';
 
-export function MilestoneRow({
-  milestone,
-  earnedMinor,
-  last,
-}: {
-  milestone: Milestone;
-  earnedMinor: number;
-  last: boolean;
-}) {
+export function MilestoneRow({ milestone, last }: { milestone: Milestone; last: boolean }) {
+  const { ledger, pace } = useProgress();
   const { id, label, kind, thresholdMinor, reachedAt } = milestone;
   const tracker = useTracker();
   const format = useFormat();
@@ -33,7 +29,7 @@ export function MilestoneRow({
   async function askToDelete() {
     const sure = await confirm({
       title: 'Delete this milestone?',
-      message: `“${label}” will be removed. Your entries stay as they are.`,
+      message: `${quoted(label)} will be removed. Your entries stay as they are.`,
       confirmLabel: 'Delete milestone',
       destructive: true,
       glyph: Trash,
@@ -55,14 +51,14 @@ export function MilestoneRow({
       </View>
       <View style={[rowStyles.words, !last && styles.spaced]}>
         <View style={rowStyles.line}>
-          <Text variant="strong">{label}</Text>
-          <Text variant="money">{money(thresholdMinor)}</Text>
+          <Text variant="strong">{isolated(label)}</Text>
+          <Figure>{money(thresholdMinor)}</Figure>
         </View>
         <View style={rowStyles.line}>
           <Text variant="meta" color={reached ? 'green' : 'muted'}>
             {reached
-              ? `Reached ${format.date(reachedAt)}`
-              : `${money(amountToGo(milestone, earnedMinor))} to go`}
+              ? `Reached ${format.date(instantOfTotal(ledger, thresholdMinor))}`
+              : `${money(amountToGo(milestone, pace.earnedMinor))} to go`}
           </Text>
           {kind === 'custom' && (
             <View style={styles.delete}>

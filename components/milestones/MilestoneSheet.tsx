@@ -1,67 +1,49 @@
-import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { AmountField } from '@/components/ui/AmountField';
 import { TextField } from '@/components/ui/Field';
 import { goBack } from '@/components/ui/navigation';
 import { SaveButton } from '@/components/ui/SaveButton';
-import { RouteSheet, sheetStyles } from '@/components/ui/Sheet';
-import { useAction } from '@/hooks/useAction';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormat } from '@/hooks/useLocale';
+import { ScreenSheet, sheetStyles } from '@/components/ui/Sheet';
+import { useAmountReader } from '@/hooks/useAmountReader';
+import { useForm } from '@/hooks/useForm';
 import { useMission, useTracker } from '@/hooks/useTracker';
-import { parseAmount } from '@/lib/domain/amount';
-import { MAX_THRESHOLD_MINOR } from '@/lib/domain/limits';
-import { milestoneProblems } from '@/lib/domain/milestones';
-import { hasProblems } from '@/lib/domain/refusal';
+import { NO_AMOUNT } from '@/lib/domain/money/amountEditing';
+import { MAX_THRESHOLD_MINOR } from '@/lib/domain/records/limits';
 
 export function MilestoneSheet() {
   const tracker = useTracker();
-  const { currency, targetMinor } = useMission();
-  const format = useFormat();
-  const { run } = useAction();
-  const [label, setLabel] = useState('');
-  const [amountText, setAmountText] = useState('');
-  const [attempted, setAttempted] = useState(false);
-  const release = useDiscardGuard(label !== '' || amountText !== '');
-
-  const amount = parseAmount(amountText, currency, format, MAX_THRESHOLD_MINOR);
-  const draft = { label, thresholdMinor: amount.minor ?? 0 };
-  const problems = milestoneProblems(draft, targetMinor);
-
-  function save() {
-    if (amount.problem || hasProblems(problems)) return setAttempted(true);
-    run(async () => {
-      await tracker.addMilestone(draft);
-      release();
-      goBack();
-    });
-  }
+  const { currency } = useMission();
+  const readAmount = useAmountReader(currency, MAX_THRESHOLD_MINOR);
+  const { values, problems, change, submit } = useForm({ label: '', amount: NO_AMOUNT });
+  const amount = readAmount(values.amount, problems.amount);
+  const save = () =>
+    submit(() => tracker.addMilestone({ label: values.label, thresholdMinor: amount.minor }), goBack);
 
   return (
-    <RouteSheet title="New milestone">
+    <ScreenSheet title="New milestone">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={sheetStyles.body}>
         <TextField
           autoFocus
           testID="milestone-label"
           label="Label"
           placeholder="What will it cover?"
-          value={label}
-          onChangeText={setLabel}
-          problem={attempted ? problems.label : undefined}
+          value={values.label}
+          onChangeText={(label) => change({ label })}
+          problem={problems.label}
         />
-        <TextField
+        <AmountField
           testID="milestone-amount"
           label={`Amount in ${currency}`}
-          placeholder="0"
-          inputMode="decimal"
-          value={amountText}
-          onChangeText={setAmountText}
+          currency={currency}
+          value={values.amount}
+          onChange={(text) => change({ amount: text })}
           onSubmitEditing={save}
-          problem={attempted ? (amount.problem ?? problems.amount) : undefined}
+          problem={amount.problem}
         />
       </ScrollView>
       <View style={sheetStyles.footer}>
         <SaveButton testID="milestone-save" amountMinor={amount.minor} currency={currency} onPress={save} />
       </View>
-    </RouteSheet>
+    </ScreenSheet>
   );
 }

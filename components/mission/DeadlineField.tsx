@@ -1,22 +1,36 @@
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/ChipStrip';
 import { DateField } from '@/components/ui/DateField';
-import { space } from '@/constants/layout';
-import { useTracker } from '@/hooks/useTracker';
-import { isUsableInstant } from '@/lib/domain/calendar';
-import { atEndOfDay, deadlineInDays } from '@/lib/domain/mission';
-import type { Instant } from '@/lib/domain/records';
+import { useLocale } from '@/hooks/useLocale';
+import { useNow } from '@/hooks/useTracker';
+import { atEndOf, atEndOfDay, deadlineInDays } from '@/lib/domain/missions/mission';
+import type { Instant } from '@/lib/domain/records/records';
+import { dayOf, isUsableInstant, type Period, startOfDate } from '@/lib/domain/time/calendar';
 
-const QUICK_DAYS = [7, 30, 90];
-
-export function DeadlineField({
-  value,
-  onChange,
-}: {
+interface DeadlineFieldProps {
   value: Instant;
+  /** The quick choices count from here when it lies ahead. */
+  start: Instant | undefined;
   onChange: (deadline: Instant) => void;
-}) {
-  const { clock } = useTracker();
+}
+
+export function DeadlineField({ value, start, onChange }: DeadlineFieldProps) {
+  const now = useNow();
+  const { firstWeekday } = useLocale();
+  const from = start !== undefined && dayOf(start) > dayOf(now) ? startOfDate(start) : now;
+
+  const choice = (name: string, label: string, deadline: Instant) => (
+    <Chip
+      steady
+      testID={`deadline-${name}`}
+      label={label}
+      selected={value === deadline}
+      onPress={() => onChange(deadline)}
+    />
+  );
+  const endOf = (period: Period) => choice(period, `End of ${period}`, atEndOf(period, from, firstWeekday));
+  const inDays = (days: number) => choice(String(days), `${days} days`, deadlineInDays(days, from));
+
   return (
     <>
       <DateField
@@ -26,27 +40,16 @@ export function DeadlineField({
         value={value}
         onChange={onChange}
       />
-      <View style={styles.choices}>
-        {QUICK_DAYS.map((days) => (
-          <Chip
-            key={days}
-            label={`${days} days`}
-            style={styles.choice}
-            onPress={() => onChange(deadlineInDays(days, clock()))}
-          />
-        ))}
-        <Chip
-          label="End of day"
-          style={styles.choice}
-          selected={value === atEndOfDay(value)}
-          onPress={() => onChange(atEndOfDay(isUsableInstant(value) ? value : clock()))}
-        />
-      </View>
+      <ChipStrip>
+        {inDays(7)}
+        {endOf('week')}
+        {endOf('month')}
+        {inDays(30)}
+        {inDays(90)}
+        {endOf('quarter')}
+        {endOf('year')}
+        {choice('day', 'End of day', atEndOfDay(isUsableInstant(value) ? value : from))}
+      </ChipStrip>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
-  choice: { flexGrow: 1, paddingHorizontal: space.sm },
-});

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/Field';
 import { goBack } from '@/components/ui/navigation';
-import { RouteSheet, sheetStyles } from '@/components/ui/Sheet';
+import { ScreenSheet, sheetStyles } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useTracker';
@@ -16,7 +16,7 @@ export function DeleteAllSheet() {
   const [typed, setTyped] = useState('');
 
   return (
-    <RouteSheet title="Delete all data">
+    <ScreenSheet title="Delete all data">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={sheetStyles.body}>
         <Text variant="caption">
           Every mission, entry, note and reminder on this device will be erased. This cannot be undone, so
@@ -43,6 +43,6 @@ export function DeleteAllSheet() {
         />
         <Button testID="cancel" look="secondary" label="Cancel" onPress={goBack} />
       </View>
-    </RouteSheet>
+    </ScreenSheet>
   );
 }

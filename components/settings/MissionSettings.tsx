@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Coins from 'lucide-react-native/icons/coins';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,10 +8,12 @@ import { Card, Section } from '@/components/ui/Card';
 import { ActionRow } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/useLocale';
 import { useMission, useTrackerState } from '@/hooks/useTracker';
+import { counted, isolated } from '@/lib/domain/text/text';
 
 export function MissionSettings() {
   const { name, targetMinor, currency, deadlineAt, status } = useMission();
   const presets = useTrackerState((state) => state.presets);
+  const pastCount = useTrackerState((state) => state.missions.length - 1);
   const format = useFormat();
 
   return (
@@ -20,7 +23,8 @@ export function MissionSettings() {
           testID="edit-mission"
           glyph={Pencil}
           label="Edit mission"
-          hint={`${name} · ${format.money(targetMinor, currency)} by ${format.date(deadlineAt)}`}
+          amount={format.money(targetMinor, currency)}
+          hint={`${isolated(name)}, by ${format.date(deadlineAt)}`}
           onPress={() => router.navigate('/mission/edit')}
         />
         {status === 'missed' && (
@@ -45,6 +49,15 @@ export function MissionSettings() {
           hint="Ends this one. Its entries stay in History."
           onPress={() => router.navigate('/mission/new')}
         />
+        {pastCount > 0 && (
+          <ActionRow
+            testID="past-missions"
+            glyph={Archive}
+            label="Past missions"
+            hint={counted(pastCount, 'mission')}
+            onPress={() => router.navigate('/past-missions')}
+          />
+        )}
       </Card>
     </Section>
   );

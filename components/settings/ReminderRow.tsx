@@ -11,10 +11,10 @@ import { colors } from '@/constants/colors';
 import { corner, space } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useLocale';
-import { useMission, useNow, useServices, useTrackerState } from '@/hooks/useTracker';
+import { useServices, useTrackerState } from '@/hooks/useTracker';
 import { deviceMemory } from '@/lib/device/memory';
-import { REMINDER_SWITCHES, type ReminderKind } from '@/lib/domain/reminderPlan';
-import { whyNoneIsDue } from '@/lib/domain/reminderText';
+import { REMINDER_SWITCHES, type ReminderKind } from '@/lib/domain/reminders/reminderPlan';
+import { whyNoneIsDue, writeReminders } from '@/lib/domain/reminders/reminderText';
 import type { Tracker } from '@/lib/tracker/tracker';
 
 const amountsQuestion = deviceMemory('amountsQuestionAnswered', false);
@@ -24,7 +24,7 @@ async function askAboutAmountsOnce(tracker: Tracker): Promise<void> {
   const shown = await confirm({
     title: 'Show amounts in reminders?',
     message:
-      'Anyone who sees your lock screen could read them. Without amounts, reminders give your percent, status and days left.',
+      'Anyone who sees your lock screen could read them. Without amounts, reminders give percentages, your status and the days left.',
     confirmLabel: 'Show amounts',
     cancelLabel: 'Keep them hidden',
     glyph: Eye,
@@ -36,17 +36,20 @@ async function askAboutAmountsOnce(tracker: Tracker): Promise<void> {
 function Upcoming({ kind }: { kind: ReminderKind }) {
   const { reminders } = useServices();
   const { plan, revision, failed } = useStore(reminders.store);
-  const planIsFresh = useTrackerState((state) => state.revision === revision);
-  const mission = useMission();
+  const state = useTrackerState((whole) => whole);
+  const { now } = state;
   const format = useFormat();
-  const now = useNow();
-  const next = plan.find((reminder) => reminder.kind === kind && reminder.at > now);
-  if (failed || (!next && !planIsFresh)) return null;
+  const scheduled = plan.find((reminder) => reminder.kind === kind && reminder.at > now);
+  if (failed || (!scheduled && state.revision !== revision)) return null;
+  // The scheduled text may hold amounts, so while those are hidden it is written again without them.
+  const next = state.settings.amountsHidden
+    ? writeReminders(state, now, format).find(({ id }) => id === scheduled?.id)
+    : scheduled;
 
   return (
     <View testID={`upcoming-${kind}`} style={styles.upcoming}>
       <Text variant="small" color="muted">
-        {next ? `Next: ${format.moment(next.at, now)}` : whyNoneIsDue(kind, mission, now)}
+        {next ? `Next: ${format.moment(next.at, now)}` : whyNoneIsDue(kind, state, now)}
       </Text>
       {next && <Text variant="control">{next.title}</Text>}
       {next && <Text variant="meta">{next.body}</Text>}

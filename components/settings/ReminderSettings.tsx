@@ -6,18 +6,19 @@ import Flame from 'lucide-react-native/icons/flame';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { Card, Section } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Field';
 import { ActionRow, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
-import { reportFailure, useAction } from '@/hooks/useAction';
+import { failureOf, useAction } from '@/hooks/useAction';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useFormat } from '@/hooks/useLocale';
 import { useServices, useTrackerState } from '@/hooks/useTracker';
 import { notifications } from '@/lib/device/notifications';
-import { atWallTime, dayOf } from '@/lib/domain/calendar';
-import { STREAK_WARNING_TIME } from '@/lib/domain/reminderPlan';
+import { STREAK_WARNING_TIME } from '@/lib/domain/reminders/reminderPlan';
+import { atWallTime, dayOf } from '@/lib/domain/time/calendar';
 import { ReminderRow } from './ReminderRow';
 import { BriefingTime, WeeklyTime } from './ReminderTimes';
 
@@ -32,8 +33,9 @@ const openSettings = () =>
   showToast(`A page cannot open these settings. ${UNBLOCK_IN_BROWSER}`, 'failure');
 
 export function ReminderSettings() {
-  const { reminders, tracker } = useServices();
-  const blocked = useStore(reminders.store, (status) => status.blocked);
+  const { reminders } = useServices();
+  const changeSettings = useChangeSettings();
+  const blocked = useStore(reminders.blocked);
   const failed = useStore(reminders.store, (status) => status.failed);
   const amountsShown = useTrackerState((state) => state.settings.reminderAmountsShown);
   const format = useFormat();
@@ -42,12 +44,15 @@ export function ReminderSettings() {
 
   const sendTest = () =>
     run(
-      async () => (await reminders.sendTest()) && showToast('Test sent.'),
-      () => showToast('The test could not be sent.', 'failure'),
+      async () => {
+        if (await reminders.sendTest()) showToast('Test sent.');
+        else showToast('Nothing was sent: notifications are blocked for this app.', 'failure');
+      },
+      failureOf('Sending a test reminder', 'The test could not be sent.'),
     );
 
   return (
-    <Section title="Reminders">
+    <>
       <Problem>
         {failed
           ? 'Reminders could not be scheduled. The app will try again when you next open it.'
@@ -64,14 +69,19 @@ export function ReminderSettings() {
             onPress={openSettings}
           />
         )}
-        <ReminderRow kind="briefing" glyph={Sunrise} label="Daily briefing" hint="What the day requires">
+        <ReminderRow
+          kind="briefing"
+          glyph={Sunrise}
+          label="Daily briefing"
+          hint="What is left of today’s goal"
+        >
           <BriefingTime />
         </ReminderRow>
         <ReminderRow
           kind="weekly"
           glyph={CalendarDays}
           label="Weekly summary"
-          hint="This week against the last"
+          hint="The last 7 days against the 7 before"
         >
           <WeeklyTime />
         </ReminderRow>
@@ -86,9 +96,7 @@ export function ReminderSettings() {
             testID="amounts-toggle"
             label={SHOW_AMOUNTS}
             on={amountsShown}
-            onChange={(reminderAmountsShown) =>
-              tracker.changeSettings({ reminderAmountsShown }).catch(reportFailure)
-            }
+            onChange={(reminderAmountsShown) => changeSettings({ reminderAmountsShown })}
           />
         </Row>
         <ActionRow testID="send-test" glyph={Bell} label="Send a test" onPress={sendTest} />
@@ -98,6 +106,6 @@ export function ReminderSettings() {
           In a browser, reminders arrive only while this page is open.
         </Text>
       )}
-    </Section>
+    </>
   );
 }

@@ -4,14 +4,17 @@ import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { DateField } from '@/components/ui/DateField';
 import { PickerButton } from '@/components/ui/Field';
 import { space } from '@/constants/layout';
-import { reportFailure } from '@/hooks/useAction';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useLocale } from '@/hooks/useLocale';
-import { useTracker, useTrackerState } from '@/hooks/useTracker';
-import { atWallTime, isUsableInstant, wallTime } from '@/lib/domain/calendar';
+import { useTrackerState } from '@/hooks/useTracker';
+import {
+  atWallTime,
+  isUsableInstant,
+  wallTime,
+  WEEKDAY_NAMES,
+  weekdaysFrom,
+} from '@/lib/domain/time/calendar';
 
-const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'].map(
-  (label, value) => ({ label, value }),
-);
 /** 15 January 2025. Time pickers work on a date, and on this one no zone skipped an hour. */
 const ORDINARY_DAY = 20103;
 
@@ -24,11 +27,11 @@ function TimeSetting({
   label: string;
   testID: string;
 }) {
-  const tracker = useTracker();
+  const changeSettings = useChangeSettings();
   const value = useTrackerState((state) => atWallTime(ORDINARY_DAY, state.settings[name]));
 
   function change(chosen: number) {
-    if (isUsableInstant(chosen)) tracker.changeSettings({ [name]: wallTime(chosen) }).catch(reportFailure);
+    if (isUsableInstant(chosen)) changeSettings({ [name]: wallTime(chosen) });
   }
   return <DateField testID={testID} label={label} mode="time" value={value} onChange={change} />;
 }
@@ -38,7 +41,7 @@ export const BriefingTime = () => (
 );
 
 export function WeeklyTime() {
-  const tracker = useTracker();
+  const changeSettings = useChangeSettings();
   const weeklyDay = useTrackerState((state) => state.settings.weeklyDay);
   const { firstWeekday } = useLocale();
   const [choosing, setChoosing] = useState(false);
@@ -49,7 +52,7 @@ export function WeeklyTime() {
         <PickerButton
           testID="weekly-day"
           label="Summary day"
-          value={WEEKDAYS[weeklyDay]!.label}
+          value={WEEKDAY_NAMES[weeklyDay]!}
           onPress={() => setChoosing(true)}
         />
       </View>
@@ -59,9 +62,9 @@ export function WeeklyTime() {
       {choosing && (
         <ChoiceSheet
           title="Summary day"
-          choices={[...WEEKDAYS.slice(firstWeekday), ...WEEKDAYS.slice(0, firstWeekday)]}
+          choices={weekdaysFrom(firstWeekday).map((value) => ({ value, label: WEEKDAY_NAMES[value]! }))}
           chosen={weeklyDay}
-          onChoose={(day) => tracker.changeSettings({ weeklyDay: day }).catch(reportFailure)}
+          onChoose={(day) => changeSettings({ weeklyDay: day })}
           onClose={() => setChoosing(false)}
         />
       )}

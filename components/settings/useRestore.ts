@@ -1,32 +1,29 @@
+import dayjs from 'dayjs';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useState } from 'react';
 import { ask } from '@/components/ui/Dialog';
 import { showToast } from '@/components/ui/Toast';
-import { useAction } from '@/hooks/useAction';
+import { failureOf, useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useTracker';
-import { counted, countedEntries } from '@/lib/domain/text';
-import { explainFailure } from '@/lib/tracker/failures';
+import { contentsText, restoreLosses } from '@/lib/domain/files/restoreLosses';
+import { withDestination } from './useBackup';
 
 export function useRestore() {
-  const { tracker, dataFiles } = useServices();
+  const { tracker, reminders, dataFiles } = useServices();
   const format = useFormat();
   const { busy, run } = useAction();
-  const [problem, setProblem] = useState<string>();
 
   async function chooseAndRestore() {
-    setProblem(undefined);
     const backup = await dataFiles.chooseBackup();
     if (!backup) return;
 
     const replacesData = tracker.store.getState().missions.length > 0;
-    const missing = await tracker.countEntriesMissingFrom(backup);
-    const contents = `${counted(backup.missions.length, 'mission')} and ${countedEntries(backup.entries.length)}`;
+    const losses = restoreLosses(await tracker.allRecords(), backup);
+    const contents = contentsText(backup);
     const sentences = [
       `It was saved on ${format.date(backup.exportedAt)} and holds ${contents}.`,
       replacesData && 'It replaces everything on this device.',
-      missing > 0 &&
-        `${countedEntries(missing)} here ${missing === 1 ? 'is' : 'are'} not in it and would be lost.`,
+      ...losses,
     ];
     const question = {
       title: 'Restore this backup?',
@@ -36,22 +33,33 @@ export function useRestore() {
       glyph: ArchiveRestore,
     };
 
-    let answer = await ask({
-      ...question,
-      alternativeLabel: missing > 0 ? 'Back up this device first' : undefined,
-    });
-    if (answer === 'alternative') {
-      await dataFiles.saveBackup();
-      answer = await ask(question);
+    let unsaved = losses.length > 0;
+    const askToRestore = () =>
+      ask({ ...question, alternativeLabel: unsaved ? 'Back up this device first' : undefined });
+    let answer = await askToRestore();
+    while (answer === 'alternative') {
+      // A name of its own, so that it cannot be saved over the file that is being restored.
+      const suffix = `-before-restore-${dayjs(tracker.clock()).format('HHmmss')}`;
+      unsaved = !(await withDestination((destination) => dataFiles.saveBackup(destination, suffix)));
+      answer = await askToRestore();
     }
     if (answer !== 'confirm') return;
     await dataFiles.restore(backup);
     showToast(`Restored ${contents}.`);
+    reminders
+      .confirmPermission()
+      .then(
+        (allowed) =>
+          allowed ||
+          showToast(
+            `Restored ${contents}. Reminders are off, since notifications are not allowed.`,
+            'failure',
+          ),
+        failureOf('Asking to send reminders', `Restored ${contents}, but reminders could not be set up.`),
+      );
   }
 
   const restore = () =>
-    run(chooseAndRestore, (error) =>
-      setProblem(explainFailure(error, 'Restore failed. Nothing was changed, so try again.')),
-    );
-  return { restore, busy, problem };
+    run(chooseAndRestore, failureOf('Restoring', 'Restore failed. Nothing was changed, so try again.'));
+  return { restore, busy };
 }

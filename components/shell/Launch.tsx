@@ -4,7 +4,7 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useQuery } from '@/hooks/useQuery';
 import { ServicesContext } from '@/hooks/useTracker';
 import { launchServices } from '@/lib/tracker/launch';
@@ -21,13 +21,19 @@ const fontsLoaded = loadAsync({
 
 /** Holds the splash screen until the data and fonts are ready. */
 export function Launch({ children }: { children: ReactNode }) {
-  const services = useQuery('launch', async () => (await Promise.all([launchServices(), fontsLoaded]))[0]);
+  const { answer: services, error } = useQuery(
+    'Starting',
+    '',
+    async () => (await Promise.all([launchServices(), fontsLoaded]))[0],
+  );
+  const [damage, setDamage] = useState<unknown>();
 
   useEffect(() => {
     if (!services) return;
     SplashScreen.hide();
-    return services.keepCurrent();
+    return services.keepCurrent(setDamage);
   }, [services]);
 
+  if (error ?? damage) throw error ?? damage;
   return services && <ServicesContext value={services}>{children}</ServicesContext>;
 }

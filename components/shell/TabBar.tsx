@@ -22,6 +22,17 @@ const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { belowBar } = useTabInsets();
+
+  function open(route: string) {
+    // A list that is already showing hears this, and returns to its top.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find(({ name }) => name === route)?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(route);
+  }
+
   return (
     <View style={[styles.pill, { bottom: belowBar }]}>
       <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
@@ -35,7 +46,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               testID={testID}
               role="tab"
               aria-selected={selected}
-              onPress={() => navigation.navigate(route)}
+              steady
+              onPress={() => open(route)}
               style={styles.tab}
             >
               <Icon glyph={glyph} size={22} color={color} bold={selected} />

@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { corner, space, TOUCH_TARGET } from '@/constants/layout';
+import { corner, LARGE_BUTTON_HEIGHT, space, TOUCH_TARGET } from '@/constants/layout';
+import { Figure } from './Figure';
 import { type Glyph, Icon, IconWell } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -8,39 +9,55 @@ import { Touchable, type TouchableProps } from './Touchable';
 const LOOKS = {
   primary: { fill: 'green', ink: 'onGreen' },
   secondary: { fill: 'raised', ink: 'text' },
+  quiet: { fill: 'clear', ink: 'muted' },
   destructive: { fill: 'redTint', ink: 'red' },
 } as const;
 
-interface ButtonProps extends TouchableProps {
+export interface ButtonProps extends TouchableProps {
   label: string;
   look?: keyof typeof LOOKS;
   glyph?: Glyph;
   large?: boolean;
+  /** The label as lines that shrink instead of wrapping. A large button has one, since it may hold an amount. */
+  lines?: string[];
   busy?: boolean;
 }
 
-export function Button({ label, look = 'primary', glyph, large, busy, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  look = 'primary',
+  glyph,
+  large,
+  lines = large ? [label] : undefined,
+  busy,
+  style,
+  ...props
+}: ButtonProps) {
   const { fill, ink } = LOOKS[look];
   return (
     <Touchable
       {...props}
       aria-busy={busy}
-      style={[
-        styles.button,
-        large && styles.large,
-        { backgroundColor: colors[fill] },
-        props.disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, large && styles.large, { backgroundColor: colors[fill] }, style]}
     >
       {busy ? (
         <ActivityIndicator aria-label="Working" color={colors[ink]} />
       ) : (
         glyph && <Icon glyph={glyph} color={ink} bold />
       )}
-      <Text variant={large ? 'strong' : 'control'} color={ink} centered>
-        {label}
-      </Text>
+      {lines ? (
+        <View style={styles.lines}>
+          {lines.map((line) => (
+            <Figure key={line} variant={large ? 'strong' : 'control'} color={ink} centered>
+              {line}
+            </Figure>
+          ))}
+        </View>
+      ) : (
+        <Text variant="control" color={ink} centered>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -53,7 +70,7 @@ interface IconButtonProps extends TouchableProps {
 
 export function IconButton({ label, glyph, look = 'secondary', ...props }: IconButtonProps) {
   return (
-    <Touchable {...props} aria-label={label} style={[styles.iconButton, props.disabled && styles.disabled]}>
+    <Touchable {...props} aria-label={label} style={styles.iconButton}>
       {look === 'bare' ? (
         <Icon glyph={glyph} />
       ) : (
@@ -74,8 +91,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: corner.sheet,
   },
-  large: { minHeight: 54 },
-  disabled: { opacity: 0.4 },
+  lines: { flexShrink: 1 },
+  large: { minHeight: LARGE_BUTTON_HEIGHT },
   iconButton: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

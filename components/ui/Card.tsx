@@ -21,7 +21,7 @@ export function Card({ flush, style, children, ...props }: ViewProps & { flush?:
   );
 }
 
-export function Section({ title, aside, children }: { title: string; aside?: string; children: ReactNode }) {
+export function Section({ title, aside, children }: { title: string; aside?: string; children?: ReactNode }) {
   return (
     <View style={styles.section}>
       <View style={rowStyles.line}>

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { corner, space } from '@/constants/layout';
+import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
 import { Icon } from './Icon';
 import { RowWords } from './Row';
-import { PickerSheet, sheetStyles } from './Sheet';
+import { PickerSheet, ScreenSheet, sheetStyles } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,14 +32,20 @@ export function ChoiceSheet<Value>({
     onChoose(value);
   }
 
+  const Container = search ? ScreenSheet : PickerSheet;
   return (
-    <PickerSheet title={title} onClose={onClose} tall={search !== undefined}>
+    <Container title={title} onClose={onClose} tall={search !== undefined}>
       <View style={sheetStyles.body}>{search}</View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[sheetStyles.body, styles.list]}>
-        {choices.length === 0 && <Text color="muted">Nothing matches. Try another word.</Text>}
-        {choices.map(({ value, label, hint, testID }) => (
+      <FlatList
+        data={choices}
+        // Every currency, so that a keyboard can reach each at once.
+        initialNumToRender={CURRENCY_CODES.length}
+        keyExtractor={({ value }) => String(value)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[sheetStyles.body, styles.list]}
+        ListEmptyComponent={<Text color="muted">Nothing matches. Try another word.</Text>}
+        renderItem={({ item: { value, label, hint, testID } }) => (
           <Touchable
-            key={label}
             testID={testID}
             role="radio"
             aria-checked={value === chosen}
@@ -48,9 +55,9 @@ export function ChoiceSheet<Value>({
             <RowWords label={label} hint={hint} />
             {value === chosen && <Icon glyph={Check} color="green" bold />}
           </Touchable>
-        ))}
-      </ScrollView>
-    </PickerSheet>
+        )}
+      />
+    </Container>
   );
 }
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useFormat } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useTracker';
-import { dayOf, floorToMinute } from '@/lib/domain/calendar';
-import type { Instant } from '@/lib/domain/records';
+import type { Instant } from '@/lib/domain/records/records';
+import { dayOf, floorToMinute } from '@/lib/domain/time/calendar';
 import { PickerButton } from './Field';
 import { WheelSheet } from './WheelSheet';
 

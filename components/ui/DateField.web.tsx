@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { type CSSProperties, useState } from 'react';
 import { space } from '@/constants/layout';
 import { typeScale } from '@/constants/type';
-import { isoDate } from '@/lib/domain/calendar';
+import { isoDate } from '@/lib/domain/time/calendar';
 import type { DateFieldProps } from './DateField';
 import { fieldStyles } from './Field';
 
@@ -18,7 +18,9 @@ const style: CSSProperties = {
   ...box,
   ...fieldStyles.text,
   ...typeScale.caption,
-  paddingLeft: space.md,
+  // A browser spells out the whole date, which on a narrow phone shares a row with the source.
+  fontSize: `min(${typeScale.caption.fontSize}px, 3.7vw)`,
+  paddingLeft: space.sm,
   paddingRight: space.xs,
   borderStyle: 'solid',
   boxSizing: 'border-box',

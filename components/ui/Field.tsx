@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, type Ref, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { corner, space } from '@/constants/layout';
+import { corner, space, TOUCH_TARGET } from '@/constants/layout';
 import { typeScale } from '@/constants/type';
 import { Icon } from './Icon';
 import { Text, type TextProps } from './Text';
@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export const fieldStyles = StyleSheet.create({
   box: {
-    minHeight: 48,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: space.md,
     borderRadius: corner.field,
     borderWidth: 1,
@@ -21,21 +21,25 @@ export const fieldStyles = StyleSheet.create({
   invalid: { borderColor: colors.red },
 });
 
-/** An error in words. Browsers announce it by its role; phones need telling. */
-export function Problem({ children, ...props }: TextProps & { children: string | undefined }) {
+type AnnouncementProps = TextProps & { children: string | undefined };
+
+/** Words that a screen reader speaks as they appear. Browsers go by the role; phones need telling. */
+export function Announcement({ children, ...props }: AnnouncementProps) {
   useEffect(() => {
     if (children) AccessibilityInfo.announceForAccessibility(children);
   }, [children]);
 
   if (!children) return null;
   return (
-    <Text role="alert" variant="meta" color="red" {...props}>
+    <Text role="alert" {...props}>
       {children}
     </Text>
   );
 }
 
-interface FieldProps {
+export const Problem = (props: AnnouncementProps) => <Announcement variant="meta" color="red" {...props} />;
+
+export interface FieldProps {
   label: string;
   hint?: string;
   problem?: string;
@@ -64,7 +68,10 @@ export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInpu
       autoComplete="off"
       keyboardAppearance="dark"
       placeholderTextColor={colors.muted}
-      selectionColor={colors.green}
+      // Android paints this over selected text just as it is given, where iOS thins it.
+      selectionColor={Platform.OS === 'android' ? colors.greenGlow : colors.green}
+      cursorColor={colors.green}
+      selectionHandleColor={colors.green}
       {...props}
       style={[fieldStyles.text, style]}
     />
@@ -87,7 +94,7 @@ export function TextField({ label, problem, ...input }: Omit<FieldProps, 'hint'>
 export function PickerButton({ label, value, ...props }: TouchableProps & { label: string; value: string }) {
   return (
     <Touchable {...props} aria-label={`${label}: ${value}`} style={[fieldStyles.box, styles.picker]}>
-      <Text>{value}</Text>
+      <Text variant="caption">{value}</Text>
       <Icon glyph={ChevronDown} />
     </Touchable>
   );

@@ -19,7 +19,12 @@ export function Layer({ onDismiss, children }: LayerProps) {
   }, []);
 
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal
+      collapsable={false}
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );

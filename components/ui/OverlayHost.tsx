@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { DialogOutlet, useDialog } from './Dialog';
+import { TapShield } from './TapShield';
 import { hideToast, ToastOutlet } from './Toast';
 
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -28,12 +29,14 @@ export function OverlayHost({ root, children }: { root?: boolean; children: Reac
       <View
         collapsable={false}
         style={{ flex: 1 }}
+        accessibilityElementsHidden={covered}
         importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
       >
         {children}
       </View>
       {uppermost && <DialogOutlet />}
       {uppermost && <ToastOutlet />}
+      {uppermost && <TapShield />}
     </>
   );
 }

@@ -1,7 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space, TAB_BAR_HEIGHT } from '@/constants/layout';
@@ -10,11 +17,14 @@ import { Rise } from './motion';
 import { goBack } from './navigation';
 import { Text } from './Text';
 
+const TALL_SCREEN = 820;
+
 /** The room that the status bar and the floating tab bar take from a tab. */
 export function useTabInsets() {
   const { top, bottom } = useSafeAreaInsets();
   const belowBar = Math.max(bottom, space.md);
-  return { top, belowBar, aboveBar: belowBar + TAB_BAR_HEIGHT + space.md };
+  const isTall = useWindowDimensions().height - top - bottom >= TALL_SCREEN;
+  return { top, isTall, belowBar, aboveBar: belowBar + TAB_BAR_HEIGHT + space.md };
 }
 
 export function PageTitle({ children, back }: { children: string; back?: boolean }) {
@@ -35,10 +45,16 @@ interface PageProps {
 }
 
 export function TabPage({ children, footer }: PageProps) {
-  const { top, aboveBar } = useTabInsets();
+  const { top, aboveBar, isTall } = useTabInsets();
   return (
     <View style={[styles.page, { paddingTop: top }]}>
-      <ScrollView contentContainerStyle={[styles.content, !footer && { paddingBottom: aboveBar + space.md }]}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          !isTall && styles.dense,
+          !footer && { paddingBottom: aboveBar + space.md },
+        ]}
+      >
         {children}
       </ScrollView>
       {footer && <View style={[styles.footer, { paddingBottom: aboveBar }]}>{footer}</View>}
@@ -46,34 +62,65 @@ export function TabPage({ children, footer }: PageProps) {
   );
 }
 
-/** A full screen outside the tabs. */
-export function Page({
-  children,
-  footer,
-  glow,
-  scrollRef,
-}: PageProps & { glow?: boolean; scrollRef?: Ref<ScrollView> }) {
+function PageFrame({ children, footer, glow }: PageProps & { glow?: boolean }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
       {glow && <LinearGradient colors={[colors.greenTint, colors.greenClear]} style={styles.glow} />}
       <Rise style={[styles.page, { paddingTop: top, paddingBottom: bottom + space.md }]}>
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        {children}
         <View style={styles.footer}>{footer}</View>
       </Rise>
     </KeyboardAvoidingView>
   );
 }
 
+/** A full screen outside the tabs. */
+export function Page({
+  children,
+  scrollRef,
+  ...frame
+}: PageProps & { glow?: boolean; scrollRef?: Ref<ScrollView> }) {
+  return (
+    <PageFrame {...frame}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+interface ListPageProps<Item> extends PageProps {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A page whose children head a list, of which only the rows in view are drawn. */
+export function ListPage<Item extends { id: string }>({
+  items,
+  renderItem,
+  children,
+  footer,
+}: ListPageProps<Item>) {
+  return (
+    <PageFrame footer={footer}>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        windowSize={5}
+        ListHeaderComponent={<View style={styles.listHeader}>{children}</View>}
+        contentContainerStyle={styles.list}
+      />
+    </PageFrame>
+  );
+}
+
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { flexGrow: 1, gap: space.lg, padding: GUTTER, paddingBottom: space.sm },
+  list: { padding: GUTTER },
+  listHeader: { gap: space.lg, paddingBottom: space.lg },
+  dense: { gap: space.md },
   footer: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 360 },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { Problem } from './Field';
+import { Figure } from './Figure';
 import { type Glyph, Icon, IconWell } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,15 +12,17 @@ interface RowProps {
   glyph: Glyph;
   label: string;
   hint?: string;
+  amount?: string;
   destructive?: boolean;
 }
 
-export function RowWords({ label, hint, destructive }: Omit<RowProps, 'glyph'>) {
+export function RowWords({ label, hint, amount, destructive }: Omit<RowProps, 'glyph'>) {
   return (
     <View style={rowStyles.words}>
       <Text variant="strong" color={destructive ? 'red' : 'text'}>
         {label}
       </Text>
+      {amount !== undefined && <Figure variant="smallMoney">{amount}</Figure>}
       {hint !== undefined && (
         <Text variant="meta" color="muted">
           {hint}
@@ -30,7 +32,7 @@ export function RowWords({ label, hint, destructive }: Omit<RowProps, 'glyph'>) 
   );
 }
 
-function RowContent({ glyph, label, hint, destructive }: RowProps) {
+function RowContent({ glyph, destructive, ...words }: RowProps) {
   return (
     <>
       <IconWell
@@ -38,7 +40,7 @@ function RowContent({ glyph, label, hint, destructive }: RowProps) {
         color={destructive ? 'red' : 'muted'}
         fill={destructive ? 'redTint' : 'raised'}
       />
-      <RowWords label={label} hint={hint} destructive={destructive} />
+      <RowWords {...words} destructive={destructive} />
     </>
   );
 }
@@ -61,27 +63,15 @@ export const RowDetail = ({ children }: { children: ReactNode }) => (
 interface ActionRowProps extends RowProps {
   onPress: () => void;
   busy?: boolean;
-  problem?: string;
   testID?: string;
 }
 
-export function ActionRow({ onPress, busy, problem, testID, ...content }: ActionRowProps) {
+export function ActionRow({ onPress, busy, testID, ...content }: ActionRowProps) {
   return (
-    <>
-      <Touchable testID={testID} onPress={onPress} aria-busy={busy} style={rowStyles.row}>
-        <RowContent {...content} />
-        {busy ? (
-          <ActivityIndicator aria-label="Working" color={colors.green} />
-        ) : (
-          <Icon glyph={ChevronRight} />
-        )}
-      </Touchable>
-      {problem !== undefined && (
-        <RowDetail>
-          <Problem>{problem}</Problem>
-        </RowDetail>
-      )}
-    </>
+    <Touchable testID={testID} onPress={onPress} aria-busy={busy} style={rowStyles.row}>
+      <RowContent {...content} />
+      {busy ? <ActivityIndicator aria-label="Working" color={colors.green} /> : <Icon glyph={ChevronRight} />}
+    </Touchable>
   );
 }
 

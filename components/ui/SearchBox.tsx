@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, space, TOUCH_TARGET } from '@/constants/layout';
-import { MAX_NOTE_LENGTH } from '@/lib/domain/limits';
+import { MAX_NOTE_LENGTH } from '@/lib/domain/records/limits';
 import { IconButton } from './Button';
 import { fieldStyles, Input } from './Field';
 import { Icon } from './Icon';

@@ -6,7 +6,7 @@ import { Glide } from './motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface SegmentsProps<Value> {
+export interface SegmentsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;

@@ -2,6 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
+import { space } from '@/constants/layout';
+import { typeScale } from '@/constants/type';
 import { fieldStyles, PickerButton } from './Field';
 import { WheelSheet } from './WheelSheet';
 
@@ -30,7 +32,7 @@ export function Select<Value extends string>({
       onValueChange={(chosen) => onChange(chosen)}
       dropdownIconColor={colors.muted}
       itemStyle={styles.wheelItem}
-      style={[fieldStyles.text, Platform.OS === 'web' && fieldStyles.box]}
+      style={[fieldStyles.text, Platform.OS === 'web' && [fieldStyles.box, styles.browser]]}
     >
       {options.map((option) => (
         <Picker.Item key={option} label={option} value={option} />
@@ -55,5 +57,6 @@ export function Select<Value extends string>({
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: 0, justifyContent: 'center' },
+  browser: { ...typeScale.caption, paddingHorizontal: space.xs },
   wheelItem: { color: colors.text },
 });

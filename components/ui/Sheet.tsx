@@ -1,20 +1,16 @@
 import X from 'lucide-react-native/icons/x';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
-import { COLUMN_WIDTH, corner, GUTTER, space } from '@/constants/layout';
-import { durations } from '@/constants/motion';
+import { COLUMN_WIDTH, corner, GUTTER, SHEET_HEADER_HEIGHT, space, TOUCH_TARGET } from '@/constants/layout';
 import { IconButton } from './Button';
+import { pressOnce } from './doubleTap';
 import { Layer } from './Layer';
-import { easeTo, useEased } from './motion';
 import { goBack } from './navigation';
 import { OverlayHost } from './OverlayHost';
+import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
-
-// Neither launch nor a sheet's first frame waits for the gesture library, and a sheet works without it.
-const DragZone = lazy(() => import('./DragZone').catch(() => ({ default: () => <></> })));
 
 interface SheetProps {
   title: string;
@@ -29,25 +25,18 @@ interface SheetProps {
 function Sheet({ title, onClose, actions, tall, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const offset = useEased(0, durations.sheet, height / 2);
-  const lowered = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
-  function release(dismissed: boolean) {
-    // It springs back either way, since a form may ask to stay open.
-    offset.set(easeTo(0, durations.sheet));
-    if (dismissed) onClose();
-  }
 
   return (
     <OverlayHost>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => pressOnce(event, onClose)}
           style={{ flexGrow: tall ? 0 : 1, height: Math.max(top, 0.08 * height) }}
         />
-        <Animated.View
-          style={[styles.panel, tall && styles.tall, { paddingBottom: bottom + space.md }, lowered]}
+        <SheetPanel
+          onDismiss={onClose}
+          style={[styles.panel, tall && styles.tall, { paddingBottom: bottom + space.md }]}
         >
           <View style={styles.header}>
             <View style={styles.handle} />
@@ -59,24 +48,27 @@ function Sheet({ title, onClose, actions, tall, children }: SheetProps) {
             >
               {title}
             </Text>
-            <Suspense>
-              <DragZone onDrag={(distance) => offset.set(distance)} onRelease={release} />
-            </Suspense>
             {actions}
             <IconButton testID="sheet-close" label="Close" glyph={X} onPress={onClose} />
           </View>
           {children}
-        </Animated.View>
+        </SheetPanel>
       </KeyboardAvoidingView>
     </OverlayHost>
   );
 }
 
-/** A sheet that is a route of its own, so that the router can guard it against closing. */
-export function RouteSheet(props: Omit<SheetProps, 'onClose'>) {
+/**
+ * Covers the screen that holds it. Without `onClose` it is a route of its own, which the router can guard.
+ * Any sheet with a text field is of this kind, since Android reports no keyboard inside a Modal's window.
+ */
+export function ScreenSheet({
+  onClose = goBack,
+  ...props
+}: Omit<SheetProps, 'onClose'> & Partial<SheetProps>) {
   return (
-    <Layer label={props.title} onDismiss={goBack}>
-      <Sheet {...props} onClose={goBack} />
+    <Layer label={props.title} onDismiss={onClose}>
+      <Sheet {...props} onClose={onClose} />
     </Layer>
   );
 }
@@ -117,7 +109,8 @@ const styles = StyleSheet.create({
     width: 44,
     height: 4,
     position: 'absolute',
-    top: space.sm,
+    pointerEvents: 'none',
+    top: space.xs,
     left: '50%',
     marginLeft: -22,
     borderRadius: corner.pill,
@@ -129,10 +122,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: space.xs,
-    paddingTop: 14,
+    pointerEvents: 'box-none',
+    paddingTop: SHEET_HEADER_HEIGHT - TOUCH_TARGET,
     paddingLeft: GUTTER,
     paddingRight: space.md,
   },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, pointerEvents: 'none' },
   soleTitle: { flexBasis: 0 },
 });

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, colors } from '@/constants/colors';
 import { typeScale } from '@/constants/type';
 
@@ -16,12 +16,13 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...pro
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
 const variants = StyleSheet.create(typeScale);
-// Shrinking lets a long word or figure wrap inside a row instead of leaving it.
+// Shrinking lets a long word or figure wrap inside a row instead of leaving it. The app's sentences are
+// English, so they run left to right even when they begin with an amount in another script.
 const tones = StyleSheet.create(
   Object.fromEntries(
     Object.entries(colors).map(([name, color]) => [
       name,
-      { color, flexShrink: 1, minWidth: 0, maxWidth: '100%' as const },
+      { color, flexShrink: 1, minWidth: 0, maxWidth: '100%', writingDirection: 'ltr' } as const,
     ]),
   ),
 );

@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colors } from '@/constants/colors';
-import { COLUMN_WIDTH, corner, GUTTER, space } from '@/constants/layout';
+import { COLUMN_WIDTH, corner, GUTTER, LARGE_BUTTON_HEIGHT, space } from '@/constants/layout';
 import { durations } from '@/constants/motion';
 import { Icon } from './Icon';
+import { useTabInsets } from './Page';
 import { Text } from './Text';
 
 type Outcome = 'success' | 'failure';
@@ -23,18 +23,19 @@ export const hideToast = () => useToast.setState({ toast: null });
 
 export function ToastOutlet() {
   const { toast } = useToast();
-  const { top } = useSafeAreaInsets();
+  const { aboveBar } = useTabInsets();
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, durations.toast);
+    const timer = setTimeout(hideToast, durations[toast.outcome]);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   const succeeded = toast.outcome === 'success';
   return (
-    <View style={[styles.anchor, { top: top + space.md }]}>
+    // Clear of titles and Back above, and of the screen's main button below.
+    <View style={[styles.anchor, { bottom: aboveBar + LARGE_BUTTON_HEIGHT + space.sm }]}>
       <View role="alert" testID="toast" style={styles.toast}>
         <Icon glyph={succeeded ? CircleCheck : CircleAlert} color={succeeded ? 'green' : 'red'} size={20} />
         <Text variant="control">{toast.message}</Text>

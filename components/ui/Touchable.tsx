@@ -1,8 +1,11 @@
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { pressedLook } from '@/constants/motion';
+import { pressOnce } from './doubleTap';
 
 export interface TouchableProps extends PressableProps {
   onPress: () => void;
+  /** A press changes nothing under the finger, so a quick second press counts too. */
+  steady?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,9 +18,15 @@ const pressedBySpace = (onPress: () => void) => ({
   },
 });
 
-export function Touchable({ role = 'button', style, ...props }: TouchableProps) {
-  const keys = Platform.OS === 'web' && role !== 'button' && pressedBySpace(props.onPress);
+export function Touchable({ role = 'button', steady, onPress, style, ...props }: TouchableProps) {
+  const keys = Platform.OS === 'web' && role !== 'button' && pressedBySpace(onPress);
   return (
-    <Pressable {...props} {...keys} role={role} style={({ pressed }) => [style, pressed && pressedLook]} />
+    <Pressable
+      {...props}
+      {...keys}
+      role={role}
+      onPress={(event) => pressOnce(event, onPress, steady)}
+      style={({ pressed }) => [style, pressed && pressedLook, props.disabled && { opacity: 0.4 }]}
+    />
   );
 }

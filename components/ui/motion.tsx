@@ -1,18 +1,7 @@
-import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { durations, PAGE_RISE } from '@/constants/motion';
-
-/** Reanimated jumps straight to the end when the system asks for reduced motion. */
-export const easeTo = (target: number, duration: number) =>
-  withTiming(target, { duration, easing: Easing.out(Easing.cubic) });
-
-/** A value that starts at `from` and eases to each new target. */
-export function useEased(target: number, duration: number, from = target) {
-  const value = useSharedValue(from);
-  useEffect(() => value.set(easeTo(target, duration)), [value, target, duration]);
-  return value;
-}
+import { useEased } from './easing';
 
 /** Slides sideways to an offset. */
 export function Glide({ to, style }: { to: number } & Pick<ViewProps, 'style'>) {

@@ -1,8 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
-const APPLE_TYPES = { 'text/csv': 'public.comma-separated-values-text', 'application/json': 'public.json' };
+const APPLE_TYPES = {
+  'text/csv': 'public.comma-separated-values-text',
+  'application/json': 'public.json',
+  'text/plain': 'public.plain-text',
+};
 
 export type MimeType = keyof typeof APPLE_TYPES;
 export type PickedFile = Pick<Blob, 'size' | 'arrayBuffer'>;
@@ -15,13 +20,30 @@ export async function shareFile(name: string, mimeType: MimeType, text: string):
   await Sharing.shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType] });
 }
 
-export async function pickFile(): Promise<PickedFile | null> {
-  // Messengers and drives label JSON in many ways, so a type filter would hide real backups.
-  const asset = (await getDocumentAsync()).assets?.[0];
-  return asset ? new File(asset.uri) : null;
+async function saveInChosenFolder(name: string, mimeType: MimeType, text: string): Promise<boolean> {
+  const folder = await Directory.pickDirectoryAsync().catch((error) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+  folder?.createFile(name, mimeType).write(new TextEncoder().encode(text));
+  return folder !== undefined;
 }
 
-/** Removes exports, and the picker's copies of backups. */
+/** Android's share sheet may offer no way to keep a file on the phone. Resolves to whether a folder was chosen. */
+export const saveToFolder = Platform.OS === 'android' ? saveInChosenFolder : null;
+
+/** Null if the user backs out of the picker. */
+export async function withPickedFile<Result>(
+  read: (file: PickedFile) => Promise<Result>,
+): Promise<Result | null> {
+  // Messengers and drives label files in many ways, so a type filter would hide real ones.
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'android' })).assets?.[0];
+  if (!asset) return null;
+  // Either way this is a copy: iOS always makes its own, and without one Android would give the user's file.
+  const copy = new File(asset.uri);
+  return read(copy).finally(() => copy.delete());
+}
+
+/** Removes exports, and any copy of a picked file that a crash left behind. */
 export async function clearCachedFiles(): Promise<void> {
   for (const item of Paths.cache.list()) {
     if (item.name.startsWith('income-') || item.name === 'DocumentPicker') item.delete();

@@ -9,8 +9,13 @@ export async function shareFile(name: string, mimeType: MimeType, text: string):
   Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
 }
 
-export async function pickFile(): Promise<PickedFile | null> {
-  return (await getDocumentAsync({ base64: false })).assets?.[0]?.file ?? null;
+export const saveToFolder = null;
+
+export async function withPickedFile<Result>(
+  read: (file: PickedFile) => Promise<Result>,
+): Promise<Result | null> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  return file ? read(file) : null;
 }
 
 export async function clearCachedFiles(): Promise<void> {

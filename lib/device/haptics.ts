@@ -5,3 +5,5 @@ export const feelTap = () => void Haptics.impactAsync(Haptics.ImpactFeedbackStyl
 
 export const feelSuccess = () =>
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => {});
+
+export const feelGoalMet = () => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy).catch(() => {});

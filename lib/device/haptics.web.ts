@@ -2,3 +2,5 @@
 export const feelTap = () => {};
 
 export const feelSuccess = () => {};
+
+export const feelGoalMet = () => {};

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
-import { MINUTE } from '@/lib/domain/calendar';
+import { MINUTE } from '@/lib/domain/time/calendar';
 
-export function onForeground(listener: () => void): () => void {
+export function onAppState(wanted: 'active' | 'background', listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') listener();
+    if (state === wanted) listener();
   });
   return () => subscription.remove();
 }

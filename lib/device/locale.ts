@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { DAY } from '@/lib/domain/calendar';
-import { currencyForRegion } from '@/lib/domain/currencies';
-import { createFormat } from '@/lib/domain/format';
+import { currencyForRegion } from '@/lib/domain/money/currencies';
+import { createFormat } from '@/lib/domain/text/format';
+import { DAY } from '@/lib/domain/time/calendar';
 import { readRegionalSettings, type RegionalSettings } from './region';
 
 const MONDAY = 1;
@@ -11,7 +11,7 @@ const signatureOf = (settings: RegionalSettings) =>
 
 const localeFrom = (settings: RegionalSettings) => ({
   signature: signatureOf(settings),
-  format: createFormat(settings.languageTag, settings.uses24HourClock),
+  format: createFormat(settings.languageTag, settings),
   firstWeekday: settings.firstWeekday ?? MONDAY,
   homeCurrency: currencyForRegion(settings.region),
 });

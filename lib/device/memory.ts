@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export const deviceMemory = <Value>(key: string, initial: Value) => ({
   read: async (): Promise<Value> => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') ?? initial,
   write: (value: Value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+  forget: () => AsyncStorage.removeItem(key),
 });
 
 export async function clearDeviceMemory(): Promise<void> {

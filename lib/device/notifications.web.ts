@@ -1,5 +1,5 @@
-import { HOUR } from '@/lib/domain/calendar';
-import type { Reminder } from '@/lib/domain/reminderText';
+import type { Reminder } from '@/lib/domain/reminders/reminderText';
+import { HOUR } from '@/lib/domain/time/calendar';
 import { onEachMinute } from './lifecycle';
 import { destinationOf, type Notifier, type TapDestination } from './notifier';
 

@@ -1,6 +1,9 @@
-import type { Reminder } from '@/lib/domain/reminderText';
+import { dayOfReminder } from '@/lib/domain/reminders/reminderPlan';
+import type { Reminder } from '@/lib/domain/reminders/reminderText';
+import type { Day } from '@/lib/domain/time/calendar';
 
-export type TapDestination = 'home' | 'intel' | 'log';
+/** A weekly summary gives the day on which it was due. */
+export type TapDestination = 'home' | 'log' | { summaryDay: Day };
 
 /** Local notifications, as the phone and the browser both provide them. */
 export interface Notifier {
@@ -23,5 +26,5 @@ export interface Notifier {
 
 export function destinationOf(reminderId: string): TapDestination {
   if (reminderId.startsWith('streak')) return 'log';
-  return reminderId.startsWith('weekly') ? 'intel' : 'home';
+  return reminderId.startsWith('weekly') ? { summaryDay: dayOfReminder(reminderId) } : 'home';
 }

@@ -1,16 +1,16 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import type { DevicePreferences } from '@/lib/domain/text/format';
 
-export interface RegionalSettings {
+export interface RegionalSettings extends DevicePreferences {
   languageTag: string;
   region: string | null;
   zone: string | null;
   /** 0 is Sunday. */
   firstWeekday: number | null;
-  uses24HourClock: boolean | null;
 }
 
 export function readRegionalSettings(): RegionalSettings {
-  const [{ languageTag, regionCode }] = getLocales();
+  const [{ languageTag, regionCode, decimalSeparator, digitGroupingSeparator }] = getLocales();
   const [{ timeZone, firstWeekday, uses24hourClock }] = getCalendars();
   return {
     languageTag,
@@ -18,5 +18,7 @@ export function readRegionalSettings(): RegionalSettings {
     zone: timeZone,
     firstWeekday: firstWeekday === null ? null : firstWeekday - 1,
     uses24HourClock: uses24hourClock,
+    decimalSeparator,
+    groupSeparator: digitGroupingSeparator,
   };
 }

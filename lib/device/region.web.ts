@@ -11,6 +11,5 @@ export function readRegionalSettings(): RegionalSettings {
     region: locale.region ?? null,
     zone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     firstWeekday: locale.getWeekInfo ? locale.getWeekInfo().firstDay % 7 : null,
-    uses24HourClock: null,
   };
 }

@@ -1,8 +1,10 @@
 import { openDatabaseAsync, type SQLiteExecuteAsyncResult } from 'expo-sqlite';
 import type { Sql, SqlValue } from '@/lib/storage/sql';
 
+export const DATABASE_NAME = 'income.db';
+
 export async function openSqlite(): Promise<Sql> {
-  const connection = await openDatabaseAsync('income.db');
+  const connection = await openDatabaseAsync(DATABASE_NAME);
 
   async function execute<Row, Result>(
     source: string,

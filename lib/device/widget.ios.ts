@@ -1,6 +1,6 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
 import config from '@/app.json';
-import type { WidgetPayload } from '@/lib/domain/widgetTimeline';
+import type { WidgetPayload } from '@/lib/domain/pace/widgetTimeline';
 
 const [APP_GROUP] = config.expo.ios.entitlements['com.apple.security.application-groups'];
 

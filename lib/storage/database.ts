@@ -1,18 +1,22 @@
-import { Refusal } from '@/lib/domain/refusal';
+import { Refusal } from '@/lib/domain/records/refusal';
 import { MIGRATIONS } from './migrations';
 import { createRepository, type Repository } from './repository';
 import type { Sql } from './sql';
 
 /** Sole use of the connection, for as long as the work that was given it runs. */
-export interface Turn {
+export interface SoleAccess {
   repository: Repository;
   transaction<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Rewrites the files so that nothing deleted can be read from them. */
   scrub(): Promise<void>;
+  /** Reads the whole file, and rejects if any of it is damaged. */
+  verify(): Promise<void>;
 }
 
 /** Runs work in the order asked. Overlapping transactions on one connection would commit each other's rows. */
-export type Database = <Result>(work: (turn: Turn) => Promise<Result>) => Promise<Result>;
+export type Database = <Result>(work: (access: SoleAccess) => Promise<Result>) => Promise<Result>;
+
+const EMPTY_THE_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
 
 async function inTransaction<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
   try {
@@ -45,27 +49,39 @@ async function prepare(sql: Sql): Promise<void> {
     PRAGMA cache_size = -40000;
   `);
   for (let step = format; step < MIGRATIONS.length; step++) {
-    await inTransaction(sql, () => sql.execAsync(`${MIGRATIONS[step]} PRAGMA user_version = ${step + 1};`));
+    const migration = MIGRATIONS[step]!;
+    await inTransaction(sql, async () => {
+      await (typeof migration === 'string' ? sql.execAsync(migration) : migration(sql));
+      await sql.execAsync(`PRAGMA user_version = ${step + 1}`);
+    });
   }
 }
 
-export async function openDatabase(sql: Sql): Promise<Database> {
-  try {
-    await prepare(sql);
-  } catch (error) {
-    await sql.closeAsync().catch(() => {});
-    throw error;
-  }
+/** `onError` hears of every failure, whether or not its caller does too. */
+export async function openDatabase(sql: Sql, onError?: (error: unknown) => void): Promise<Database> {
+  await prepare(sql);
 
-  const turn: Turn = {
-    repository: createRepository(sql),
-    transaction: (work) => inTransaction(sql, work),
-    scrub: () => sql.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
-  };
   let queue: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = queue.then(() => work(turn));
-    queue = result.catch(() => {});
+  const database: Database = (work) => {
+    const result = queue.then(() => work(access));
+    queue = result.catch((error) => onError?.(error));
     return result;
   };
+
+  const access: SoleAccess = {
+    repository: createRepository(sql),
+    async transaction(work) {
+      const result = await inTransaction(sql, work);
+      // SQLite drops a damaged log without a word, so each commit moves into the main file straight after.
+      database(() => sql.execAsync(EMPTY_THE_LOG));
+      return result;
+    },
+    scrub: () => sql.execAsync(`VACUUM; ${EMPTY_THE_LOG}`),
+    async verify() {
+      const [finding] = await sql.getAllAsync<{ integrity_check: string }>('PRAGMA integrity_check(1)', []);
+      if (finding?.integrity_check !== 'ok')
+        throw new Error(`The database is malformed: ${finding?.integrity_check}`);
+    },
+  };
+  return database;
 }

@@ -1,10 +1,10 @@
-import type { RecentNote } from '@/lib/domain/entry';
-import type { MissionAmount } from '@/lib/domain/history';
-import { createLedger, type Ledger } from '@/lib/domain/ledger';
-import type { Entry, Instant, Source } from '@/lib/domain/records';
-import type { EntryFilter } from '@/lib/domain/search';
-import type { SourceTotal } from '@/lib/domain/statistics';
-import { fold } from '@/lib/domain/text';
+import type { DatedAmount } from '@/lib/domain/entries/history';
+import { createLedger, type Ledger } from '@/lib/domain/entries/ledger';
+import type { RecentNote } from '@/lib/domain/entries/noteSuggestions';
+import type { EntryFilter } from '@/lib/domain/entries/search';
+import type { SourceTotal } from '@/lib/domain/pace/statistics';
+import type { Entry, Instant } from '@/lib/domain/records/records';
+import { searchTextOf } from './searchText';
 import { type Sql, type SqlValue, table } from './sql';
 
 const COLUMNS: (keyof Entry)[] = [
@@ -19,7 +19,7 @@ const COLUMNS: (keyof Entry)[] = [
 ];
 // The plus keeps the planner on the time index.
 const IN_CURRENCY = '+missionId IN (SELECT id FROM missions WHERE currency = ?)';
-const ENTRIES_SEARCHED_FOR_NOTES = 500;
+const RECENT_ENTRIES = 500;
 
 interface Selection extends Partial<EntryFilter> {
   /** Only entries that History lists after this one. */
@@ -56,6 +56,8 @@ function whereClause({ terms = [], source, olderThan, since }: Selection): [stri
   return [`WHERE ${conditions.join(' AND ')}`, params];
 }
 
+export type EntryRepository = ReturnType<typeof entryRepository>;
+
 export function entryRepository(sql: Sql) {
   const { select, remove, clear } = table<Entry>(sql, 'entries', COLUMNS);
   const searchable = table<Entry & { searchText: string }>(sql, 'entries', [...COLUMNS, 'searchText']);
@@ -65,26 +67,27 @@ export function entryRepository(sql: Sql) {
     clear,
 
     save: (entries: readonly Entry[]) =>
-      searchable.save(
-        entries.map((entry) => ({ ...entry, searchText: fold(`${entry.note ?? ''} ${entry.source}`) })),
-      ),
+      searchable.save(entries.map((entry) => ({ ...entry, searchText: searchTextOf(entry) }))),
 
     find: async (id: string) => (await select('WHERE id = ?', [id]))[0],
 
     list: () => select('ORDER BY position'),
 
-    ids: async () => (await table<Pick<Entry, 'id'>>(sql, 'entries', ['id']).select('')).map(({ id }) => id),
+    /** The earliest entry dated after `after` that was logged or changed since `since`. */
+    firstChangedSince: async (since: Instant, after: Instant) =>
+      (await select('WHERE updatedAt > ? AND occurredAt > ? ORDER BY occurredAt LIMIT 1', [since, after]))[0],
 
     newestFirst(selection: Selection, limit: number): Promise<Entry[]> {
       const [where, params] = whereClause(selection);
       return select(`${where} ORDER BY occurredAt DESC, position DESC LIMIT ?`, [...params, limit]);
     },
 
-    totals(selection: Selection) {
+    totals(selection: Selection, now: Instant) {
       const [where, params] = whereClause(selection);
-      return sql.getAllAsync<MissionAmount & { count: number }>(
-        `SELECT missionId, count(*) AS count, sum(amountMinor) AS amountMinor FROM entries ${where} GROUP BY +missionId`,
-        params,
+      return sql.getAllAsync<DatedAmount & { count: number }>(
+        `SELECT missionId, occurredAt, count(*) AS count, sum(amountMinor) AS amountMinor FROM entries ${where}
+         GROUP BY +missionId, occurredAt > ?`,
+        [...params, now],
       );
     },
 
@@ -99,11 +102,17 @@ export function entryRepository(sql: Sql) {
       sql.getAllAsync<RecentNote>(
         `SELECT note, source FROM (SELECT position, note, source FROM entries ORDER BY position DESC LIMIT ?)
          WHERE note NOT NULL GROUP BY note, source ORDER BY max(position) DESC`,
-        [ENTRIES_SEARCHED_FOR_NOTES],
+        [RECENT_ENTRIES],
       ),
 
-    lastSource: async (): Promise<Source | undefined> =>
-      (await select('ORDER BY position DESC LIMIT 1'))[0]?.source,
+    frequentAmounts: (currency: string) =>
+      sql.getAllAsync<Pick<Entry, 'amountMinor'>>(
+        `SELECT amountMinor FROM (SELECT amountMinor FROM entries WHERE ${IN_CURRENCY} ORDER BY position DESC LIMIT ?)
+         GROUP BY amountMinor HAVING count(*) > 1 ORDER BY count(*) DESC, amountMinor`,
+        [currency, RECENT_ENTRIES],
+      ),
+
+    last: async () => (await select('ORDER BY position DESC LIMIT 1'))[0],
 
     /** Reads the mission index alone, in its order, and never the notes. */
     async ledgers(): Promise<Map<string, Ledger>> {
@@ -114,6 +123,15 @@ export function entryRepository(sql: Sql) {
       );
       return new Map(
         rows.map((row) => [row.missionId, createLedger(JSON.parse(row.instants), JSON.parse(row.amounts))]),
+      );
+    },
+
+    async move(fromMissionId: string, toMissionId: string, since: Instant, now: Instant) {
+      // The new mission is stored later in the same transaction.
+      await sql.execAsync('PRAGMA defer_foreign_keys = ON');
+      await sql.runAsync(
+        'UPDATE entries SET missionId = ?, updatedAt = ? WHERE missionId = ? AND occurredAt >= ?',
+        [toMissionId, now, fromMissionId, since],
       );
     },
 

@@ -1,5 +1,20 @@
+import { storable } from '@/lib/domain/text/text';
+import { rebuildSearchText } from './searchText';
+import { type Sql, table } from './sql';
+
+/** Format 1 took half an emoji as it came, which reads back as three characters and can pass a length limit. */
+async function mendText(sql: Sql, name: string, column: string): Promise<void> {
+  const rows = await table<Record<string, string>>(sql, name, ['id', column]).select(
+    `WHERE instr(CAST(${column} AS BLOB), x'ED')`,
+  );
+  for (const { id = '', [column]: text = '' } of rows) {
+    if (text !== storable(text))
+      await sql.runAsync(`UPDATE ${name} SET ${column} = ? WHERE id = ?`, [storable(text), id]);
+  }
+}
+
 /** Step n takes a database from format n to n + 1. A released step never changes: add another, and a fixture. */
-export const MIGRATIONS = [
+export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[] = [
   `
   CREATE TABLE missions (
     id TEXT NOT NULL PRIMARY KEY,
@@ -59,4 +74,17 @@ export const MIGRATIONS = [
     lastBackupAt INTEGER
   ) STRICT;
   `,
+
+  async (sql) => {
+    await sql.execAsync(`
+      ALTER TABLE settings ADD restDays TEXT NOT NULL DEFAULT '[]' CHECK (json_array_length(restDays) < 7);
+      ALTER TABLE settings ADD amountsHidden INTEGER NOT NULL DEFAULT 0 CHECK (amountsHidden IN (0, 1));
+      ALTER TABLE settings ADD backupOfferDismissedAt INTEGER;
+      ALTER TABLE settings ADD reminderOfferDismissed INTEGER NOT NULL DEFAULT 0 CHECK (reminderOfferDismissed IN (0, 1));
+    `);
+    await mendText(sql, 'missions', 'name');
+    await mendText(sql, 'milestones', 'label');
+    await mendText(sql, 'entries', 'note');
+    await rebuildSearchText(sql);
+  },
 ];

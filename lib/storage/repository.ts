@@ -1,14 +1,12 @@
-import {
-  DEFAULT_SETTINGS,
-  type Milestone,
-  type Mission,
-  type Preset,
-  type Settings,
-} from '@/lib/domain/records';
+import type { Milestone, Mission, Preset, Records } from '@/lib/domain/records/records';
+import { defaultSettings, type Settings } from '@/lib/domain/records/settings';
 import { entryRepository } from './entries';
 import { type Sql, table } from './sql';
 
 export type Repository = ReturnType<typeof createRepository>;
+
+const kindOf = (value: unknown) =>
+  typeof value === 'boolean' ? 'flag' : Array.isArray(value) ? 'list' : 'plain';
 
 export function createRepository(sql: Sql) {
   const entries = entryRepository(sql);
@@ -27,12 +25,16 @@ export function createRepository(sql: Sql) {
     sql,
     'milestones',
     ['id', 'missionId', 'label', 'kind', 'thresholdMinor', 'reachedAt', 'celebrated'],
-    ['celebrated'],
+    { celebrated: 'flag' },
   );
   const presets = table<Preset>(sql, 'presets', ['id', 'amountMinor', 'sortOrder']);
-  const settingNames = Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[];
-  const switches = settingNames.filter((name) => typeof DEFAULT_SETTINGS[name] === 'boolean');
-  const settings = table<Settings>(sql, 'settings', settingNames, switches);
+  const initial = Object.entries(defaultSettings(0)) as [keyof Settings, unknown][];
+  const settings = table<Settings>(
+    sql,
+    'settings',
+    initial.map(([name]) => name),
+    Object.fromEntries(initial.map(([name, value]) => [name, kindOf(value)])),
+  );
 
   return {
     entries,
@@ -54,12 +56,17 @@ export function createRepository(sql: Sql) {
       },
     },
     settings: {
-      read: async () => (await settings.select(''))[0] ?? DEFAULT_SETTINGS,
-      // The defaults need no row, so a cleared database stays empty.
-      write: (values: Settings) => (values === DEFAULT_SETTINGS ? settings.clear() : settings.save([values])),
+      read: async () => (await settings.select(''))[0],
+      write: (values: Settings) => settings.save([values]),
     },
-    async clear() {
-      for (const records of [entries, milestones, missions, presets, settings]) await records.clear();
+    async replace(records: Records | null) {
+      for (const rows of [entries, milestones, missions, presets, settings]) await rows.clear();
+      if (!records) return;
+      await missions.save(records.missions);
+      await entries.save(records.entries);
+      await milestones.save(records.milestones);
+      await presets.save(records.presets);
+      await settings.save([records.settings]);
     },
   };
 }

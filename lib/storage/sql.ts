@@ -10,6 +10,12 @@ export interface Sql {
 
 const ROWS_PER_STATEMENT = 2000;
 
+const AS_JSON = {
+  plain: (column: string) => column,
+  flag: (column: string) => `json(iif(${column}, 'true', 'false'))`,
+  list: (column: string) => `json(${column})`,
+};
+
 /**
  * Reads and writes whole records of one table. Rows cross the bridge as one JSON text instead of value
  * by value, which also keeps integers as integers on iOS, where numbers are bound as doubles.
@@ -18,11 +24,9 @@ export function table<Row>(
   sql: Sql,
   name: string,
   columns: (keyof Row & string)[],
-  flags: (keyof Row)[] = [],
+  kinds: Partial<Record<keyof Row, keyof typeof AS_JSON>> = {},
 ) {
-  const asJson = columns.map(
-    (column) => `'${column}', ${flags.includes(column) ? `json(iif(${column}, 'true', 'false'))` : column}`,
-  );
+  const asJson = columns.map((column) => `'${column}', ${AS_JSON[kinds[column] ?? 'plain'](column)}`);
   const upsert = `
     INSERT INTO ${name} (${columns})
     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true

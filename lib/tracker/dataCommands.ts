@@ -1,48 +1,55 @@
-import { asCelebrated, withAutomaticMilestones } from '@/lib/domain/milestones';
-import type { Records } from '@/lib/domain/records';
+import type { Backup } from '@/lib/domain/files/backup';
+import { withAutomaticMilestones } from '@/lib/domain/missions/milestones';
+import { groupedBy } from '@/lib/domain/records/groupedBy';
+import { DAY, dayOf, endOfDay } from '@/lib/domain/time/calendar';
 import type { Engine } from './engine';
-import { loadState, settle } from './state';
 
-export const dataCommands = ({ commit, query, database, newId }: Engine) => ({
+const DAYS_WORTH_A_BACKUP = 14;
+const BACKUP_OFFER_PAUSE = 30 * DAY;
+
+export const dataCommands = ({ replace, query, database, newId }: Engine) => ({
   allRecords: () =>
-    query(async (repository, { now }) => ({
+    query(async (repository, { now, settings }) => ({
       now,
       missions: await repository.missions.list(),
       entries: await repository.entries.list(),
       milestones: await repository.milestones.list(),
       presets: await repository.presets.list(),
-      settings: await repository.settings.read(),
+      settings,
     })),
 
-  countEntriesMissingFrom: ({ entries }: Records) =>
-    query(async (repository) => {
-      const kept = new Set(entries.map(({ id }) => id));
-      return (await repository.entries.ids()).filter((id) => !kept.has(id)).length;
+  backupIsDue: () =>
+    query(async ({ entries }, { settings, now }) => {
+      if (now < (settings.backupOfferDismissedAt ?? -Infinity) + BACKUP_OFFER_PAUSE) return false;
+      let after = Number.MIN_SAFE_INTEGER;
+      for (let days = 0; days < DAYS_WORTH_A_BACKUP; days++) {
+        const entry = await entries.firstChangedSince(
+          settings.lastBackupAt ?? Number.MIN_SAFE_INTEGER,
+          after,
+        );
+        if (!entry) return false;
+        after = endOfDay(dayOf(entry.occurredAt));
+      }
+      return true;
     }),
 
-  replaceRecords: ({ missions, entries, milestones, presets, settings }: Records) =>
-    commit(async ({ now }, repository) => {
-      await repository.clear();
-      await repository.missions.save(missions);
-      await repository.entries.save(entries);
-      await repository.milestones.save(
-        missions.flatMap((mission) =>
-          withAutomaticMilestones(
-            milestones.filter(({ missionId }) => missionId === mission.id),
-            mission,
-            newId,
-          ),
+  replaceRecords: (backup: Backup) =>
+    replace(({ settings, now }) => {
+      const milestones = groupedBy(backup.milestones, ({ missionId }) => missionId);
+      return {
+        ...backup,
+        milestones: backup.missions.flatMap((mission) =>
+          withAutomaticMilestones(milestones.get(mission.id) ?? [], mission, newId),
         ),
-      );
-      const restored = settle(await loadState(repository, now));
-      return { ...restored, milestones: restored.milestones.map(asCelebrated), presets, settings };
+        settings: {
+          ...settings,
+          ...backup.settings,
+          lastBackupAt: Math.max(Math.min(backup.exportedAt, now), settings.lastBackupAt ?? 0),
+        },
+      };
     }),
 
-  clearRecords: () =>
-    commit(async ({ now }, repository) => {
-      await repository.clear();
-      return loadState(repository, now);
-    }),
+  clearRecords: () => replace(() => null),
 
   scrub: () => database(({ scrub }) => scrub()),
 });

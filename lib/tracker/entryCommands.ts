@@ -1,84 +1,63 @@
-import { ledgerOf, refuseOversizedTotal } from '@/lib/domain/books';
-import { type EntryDraft, entryProblems } from '@/lib/domain/entry';
-import { type Ledger, totalUpTo, withoutPayment, withPayment } from '@/lib/domain/ledger';
-import { asCelebrated, evaluateMilestones } from '@/lib/domain/milestones';
-import { type Entry, isCurrent, missionOf } from '@/lib/domain/records';
-import { Refusal, refuseProblems } from '@/lib/domain/refusal';
-import { tidy } from '@/lib/domain/text';
-import type { Repository } from '@/lib/storage/repository';
+import { checkedEntry, type EntryDraft } from '@/lib/domain/entries/entry';
+import { withEntry, withoutEntry } from '@/lib/domain/entries/ledger';
+import { ledgerOf, refuseOversizedTotal, requireMission } from '@/lib/domain/missions/books';
+import { missionForDate } from '@/lib/domain/missions/placement';
+import { type Entry, missionOf } from '@/lib/domain/records/records';
+import { Refusal, refuseProblems } from '@/lib/domain/records/refusal';
 import type { Engine } from './engine';
-import { requireMission, type TrackerState, withLedger } from './state';
+import { type TrackerState, withLedger } from './state';
 
-function checkedFields(draft: EntryDraft) {
-  refuseProblems(entryProblems(draft));
-  return {
-    id: draft.id,
-    amountMinor: draft.amountMinor,
-    source: draft.source,
-    note: tidy(draft.note) || null,
-  };
+/** `currency` is the one that the entry's amount was given in. */
+function addedToLedger(state: TrackerState, entry: Entry, currency: string): TrackerState {
+  const mission = state.missions.findLast(({ id }) => id === entry.missionId);
+  if (mission?.currency !== currency) refuseProblems({ mission: `Choose a mission in ${currency}.` });
+  const changed = withLedger(state, entry.missionId, withEntry(ledgerOf(state, entry.missionId), entry));
+  refuseOversizedTotal(changed, currency, 'amount');
+  return changed;
 }
 
-async function patchLedger(
-  state: TrackerState,
-  repository: Repository,
-  entry: Entry,
-  patch: (ledger: Ledger) => Ledger,
-): Promise<TrackerState> {
-  const mission = missionOf(state.missions, entry);
-  const ledger = patch(ledgerOf(state, mission.id));
-  const patched = withLedger(state, mission.id, ledger);
-  refuseOversizedTotal(patched, mission.currency, 'amount');
-
-  // An archived mission's milestones are not in the state, and are never celebrated.
-  if (!isCurrent(mission)) {
-    const milestones = await repository.milestones.ofMission(mission.id);
-    await repository.milestones.save(
-      evaluateMilestones(milestones, totalUpTo(ledger, state.now), state.now).map(asCelebrated),
-    );
-  }
-  return patched;
-}
+const removedFromLedger = (state: TrackerState, entry: Entry) =>
+  withLedger(state, entry.missionId, withoutEntry(ledgerOf(state, entry.missionId), entry));
 
 export const entryCommands = ({ commit }: Engine) => ({
   /** Logging the same id again changes nothing, so a double tap stores one entry. */
   logIncome: (draft: EntryDraft) =>
-    commit(async (state, repository) => {
-      if (await repository.entries.find(draft.id)) return state;
-      const entry: Entry = {
-        ...checkedFields(draft),
-        missionId: requireMission(state).id,
-        occurredAt: draft.occurredAt ?? state.now,
-        createdAt: state.now,
-        updatedAt: state.now,
-      };
-      await repository.entries.save([entry]);
-      return patchLedger({ ...state, lastSource: entry.source }, repository, entry, (ledger) =>
-        withPayment(ledger, entry),
-      );
+    commit(async (state, entries) => {
+      if (await entries.find(draft.id)) return state;
+      const { missions, now } = state;
+      const { occurredAt = now, missionId = missionForDate(missions, occurredAt).id } = draft;
+      const entry = checkedEntry({ ...draft, missionId, occurredAt, createdAt: now, updatedAt: now });
+      const changed = addedToLedger(state, entry, requireMission(state).currency);
+      await entries.save([entry]);
+      return { ...changed, lastEntry: entry };
     }),
 
   editEntry: (draft: EntryDraft) =>
-    commit(async (state, repository) => {
-      const old = await repository.entries.find(draft.id);
+    commit(async (state, entries) => {
+      const old = await entries.find(draft.id);
       if (!old) throw new Refusal('This entry has been deleted.');
-      const entry = {
-        ...old,
-        ...checkedFields(draft),
-        occurredAt: draft.occurredAt ?? old.occurredAt,
+      const { occurredAt = old.occurredAt, missionId = old.missionId } = draft;
+      const entry = checkedEntry({
+        ...draft,
+        missionId,
+        occurredAt,
+        createdAt: old.createdAt,
         updatedAt: state.now,
-      };
-      await repository.entries.save([entry]);
-      return patchLedger(state, repository, entry, (ledger) =>
-        withPayment(withoutPayment(ledger, old), entry),
+      });
+      const changed = addedToLedger(
+        removedFromLedger(state, old),
+        entry,
+        missionOf(state.missions, old).currency,
       );
+      await entries.save([entry]);
+      return { ...changed, lastEntry: await entries.last() };
     }),
 
   deleteEntry: (id: string) =>
-    commit(async (state, repository) => {
-      const entry = await repository.entries.find(id);
+    commit(async (state, entries) => {
+      const entry = await entries.find(id);
       if (!entry) return state;
-      await repository.entries.remove(id);
-      return patchLedger(state, repository, entry, (ledger) => withoutPayment(ledger, entry));
+      await entries.remove(id);
+      return { ...removedFromLedger(state, entry), lastEntry: await entries.last() };
     }),
 });

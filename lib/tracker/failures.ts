@@ -1,4 +1,5 @@
-import { Refusal } from '@/lib/domain/refusal';
+import { isDamage } from '@/lib/domain/records/damage';
+import { Refusal } from '@/lib/domain/records/refusal';
 
 const KNOWN_CAUSES: [RegExp, string][] = [
   // A browser reports a full disk as an I/O error.
@@ -7,11 +8,11 @@ const KNOWN_CAUSES: [RegExp, string][] = [
     'Storage is full or not responding. Free some space, then try again.',
   ],
   [/NoModificationAllowed/, 'The app is open elsewhere. Close it in the other tab or window, then retry.'],
-  [/not a database|malformed/, 'The data file is damaged and cannot be read. It has been left as it is.'],
 ];
 
 /** What to tell the user about an error. */
 export function explainFailure(error: unknown, fallback: string): string {
   if (error instanceof Refusal) return error.message;
+  if (isDamage(error)) return 'The data file is damaged. It has been left as it is.';
   return KNOWN_CAUSES.find(([pattern]) => pattern.test(String(error)))?.[1] ?? fallback;
 }

@@ -1,21 +1,18 @@
-import { currentMission, ledgerOf } from '@/lib/domain/books';
-import { startingPresets } from '@/lib/domain/currencies';
-import { totalUpTo } from '@/lib/domain/ledger';
-import {
-  asCelebrated,
-  evaluateMilestones,
-  type MilestoneDraft,
-  milestoneProblems,
-  withAutomaticMilestones,
-} from '@/lib/domain/milestones';
-import { type MissionDraft, missionProblems, startOf } from '@/lib/domain/mission';
-import type { Instant, Milestone, Mission } from '@/lib/domain/records';
-import { Refusal, refuseProblems } from '@/lib/domain/refusal';
-import { tidy } from '@/lib/domain/text';
+import { splitLedger } from '@/lib/domain/entries/ledger';
+import { currentMission, ledgerOf, requireMission } from '@/lib/domain/missions/books';
+import { customMilestone, withAutomaticMilestones } from '@/lib/domain/missions/milestones';
+import { type MissionDraft, missionProblems, startOf } from '@/lib/domain/missions/mission';
+import { carryOverFrom } from '@/lib/domain/missions/placement';
+import { startingPresets } from '@/lib/domain/money/currencies';
+import { presetsFrom } from '@/lib/domain/money/presets';
+import type { Instant, Mission } from '@/lib/domain/records/records';
+import { refuseProblems } from '@/lib/domain/records/refusal';
+import { tidy } from '@/lib/domain/text/text';
+import type { EntryRepository } from '@/lib/storage/entries';
 import { followCurrency } from './currencyChange';
 import type { Engine } from './engine';
-import { presetsFrom } from './preferenceCommands';
-import { requireMission, withMission } from './state';
+import { settle, settleUncelebrated } from './settle';
+import { type TrackerState, withLedger, withMission } from './state';
 
 function checkedFields(draft: MissionDraft, now: Instant, edited?: Mission) {
   refuseProblems(missionProblems(draft, now, edited));
@@ -30,10 +27,22 @@ function checkedFields(draft: MissionDraft, now: Instant, edited?: Mission) {
   };
 }
 
-export const missionCommands = ({ commit, commitQuietly, newId }: Engine) => ({
+async function carryOver(state: TrackerState, entries: EntryRepository, old: Mission): Promise<TrackerState> {
+  const mission = requireMission(state);
+  const since = carryOverFrom(old, mission, state.now);
+  const [kept, carried] = splitLedger(ledgerOf(state, old.id), since);
+  if (carried.instants.length === 0) return state;
+  await entries.move(old.id, mission.id, since, state.now);
+  return {
+    ...withLedger(withLedger(state, old.id, kept), mission.id, carried),
+    lastEntry: await entries.last(),
+  };
+}
+
+export const missionCommands = ({ commit, newId }: Engine) => ({
   /** Archives the current mission, if there is one. */
   startMission: (draft: MissionDraft) =>
-    commit((state) => {
+    commit((state, entries) => {
       const { now } = state;
       const mission: Mission = {
         id: newId(),
@@ -42,60 +51,33 @@ export const missionCommands = ({ commit, commitQuietly, newId }: Engine) => ({
         createdAt: now,
       };
       const old = currentMission(state);
+      const sameCurrency = old?.currency === mission.currency;
       const { missions } = old ? withMission(state, { ...old, status: 'archived', updatedAt: now }) : state;
-      return {
+      const repeated = state.milestones
+        .filter(({ kind }) => kind === 'custom' && draft.repeats && sameCurrency)
+        .map((milestone) => customMilestone(milestone, mission, newId()));
+      const started = {
         ...state,
         missions: [...missions, mission],
-        milestones: withAutomaticMilestones([], mission, newId),
-        presets:
-          old?.currency === mission.currency
-            ? state.presets
-            : presetsFrom(startingPresets(mission.currency), newId),
+        milestones: withAutomaticMilestones(repeated, mission, newId),
+        presets: sameCurrency ? state.presets : presetsFrom(startingPresets(mission.currency), newId),
       };
+      return old && draft.carriesEntries ? carryOver(started, entries, old) : started;
     }),
 
   /** The draft's target is in the draft's currency. */
   editMission: (draft: MissionDraft) =>
-    commit((state, repository) => {
+    commit(async (state, entries) => {
       const old = requireMission(state);
       const mission = { ...old, ...checkedFields(draft, state.now, old) };
       const milestones = withAutomaticMilestones(state.milestones, mission, newId);
-      return followCurrency({ ...withMission(state, mission), milestones }, repository, old.currency);
+      const edited = await followCurrency(
+        { ...withMission(state, mission), milestones },
+        entries,
+        old.currency,
+        newId,
+      );
+      const completes = old.status !== 'completed' && requireMission(settle(edited)).status === 'completed';
+      return completes ? edited : settleUncelebrated(edited);
     }),
-
-  addMilestone: (draft: MilestoneDraft) =>
-    commit((state) => {
-      const mission = requireMission(state);
-      refuseProblems(milestoneProblems(draft, mission.targetMinor));
-      const milestone: Milestone = {
-        id: newId(),
-        missionId: mission.id,
-        label: tidy(draft.label),
-        kind: 'custom',
-        thresholdMinor: draft.thresholdMinor,
-        reachedAt: null,
-        celebrated: false,
-      };
-      // One that is already met is no news.
-      const earnedMinor = totalUpTo(ledgerOf(state, mission.id), state.now);
-      const added = evaluateMilestones([milestone], earnedMinor, state.now).map(asCelebrated);
-      return { ...state, milestones: [...state.milestones, ...added] };
-    }),
-
-  deleteMilestone: (id: string) =>
-    commit(async (state, repository) => {
-      if (!state.milestones.some((milestone) => milestone.id === id && milestone.kind === 'custom')) {
-        throw new Refusal('Only your own milestones can be deleted.');
-      }
-      await repository.milestones.remove(id);
-      return { ...state, milestones: state.milestones.filter((milestone) => milestone.id !== id) };
-    }),
-
-  markCelebrated: (id: string) =>
-    commitQuietly((state) => ({
-      ...state,
-      milestones: state.milestones.map((milestone) =>
-        milestone.id === id ? asCelebrated(milestone) : milestone,
-      ),
-    })),
 });

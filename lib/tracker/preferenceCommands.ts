@@ -1,23 +1,26 @@
-import { MAX_PRESETS } from '@/lib/domain/limits';
-import type { Preset, Settings } from '@/lib/domain/records';
-import { Refusal } from '@/lib/domain/refusal';
+import { presetProblems, presetsFrom } from '@/lib/domain/money/presets';
+import { refuseProblems } from '@/lib/domain/records/refusal';
+import { checkedSettings, type Settings } from '@/lib/domain/records/settings';
 import type { Engine } from './engine';
 
-export const presetsFrom = (amounts: readonly number[], newId: () => string): Preset[] =>
-  amounts.map((amountMinor, sortOrder) => ({ id: newId(), amountMinor, sortOrder }));
+/** As a function it sees the settings as they are at its turn, so two quick taps both count. */
+export type SettingChanges = Partial<Settings> | ((settings: Settings) => Partial<Settings>);
 
-export const preferenceCommands = ({ commit, commitQuietly, newId }: Engine) => ({
+export const preferenceCommands = ({ commit, keepBooks, newId }: Engine) => ({
   savePresets: (amounts: readonly number[]) =>
     commit((state) => {
-      if (amounts.length > MAX_PRESETS) throw new Refusal(`You can have up to ${MAX_PRESETS} presets.`);
+      refuseProblems(presetProblems(amounts));
       return { ...state, presets: presetsFrom(amounts, newId) };
     }),
 
-  changeSettings: (changes: Partial<Settings>) =>
-    commit((state) => ({ ...state, settings: { ...state.settings, ...changes } })),
+  changeSettings: (changes: SettingChanges) =>
+    commit((state) => {
+      const changed = typeof changes === 'function' ? changes(state.settings) : changes;
+      return { ...state, settings: checkedSettings({ ...state.settings, ...changed }) };
+    }),
 
-  stamp: (name: 'lastNotificationSchedule' | 'lastBackupAt') =>
-    commitQuietly((state) =>
+  setToNow: (name: 'lastNotificationSchedule' | 'lastBackupAt' | 'backupOfferDismissedAt') =>
+    keepBooks((state) =>
       // Work that was under way while all data was deleted must not leave a record behind.
       state.missions.length ? { ...state, settings: { ...state.settings, [name]: state.now } } : state,
     ),

@@ -1,86 +1,64 @@
-import { sum } from '@/lib/domain/arithmetic';
-import { ledgerOf } from '@/lib/domain/books';
-import { dayOf, type Period, periodAround, startOfDay } from '@/lib/domain/calendar';
-import { type CurrencyTotal, type HistoryRow, historyRows, totalsByCurrency } from '@/lib/domain/history';
-import { countBetween } from '@/lib/domain/ledger';
-import type { Entry } from '@/lib/domain/records';
-import { type EntryFilter, isFiltering } from '@/lib/domain/search';
-import { sourceShares } from '@/lib/domain/statistics';
-import type { Repository } from '@/lib/storage/repository';
+import { type HistoryRow, historyRows, totalsOf } from '@/lib/domain/entries/history';
+import type { EntryFilter } from '@/lib/domain/entries/search';
+import { requireMission } from '@/lib/domain/missions/books';
+import { sum } from '@/lib/domain/money/arithmetic';
+import { sourceShares } from '@/lib/domain/pace/statistics';
+import type { Entry, Instant } from '@/lib/domain/records/records';
+import { startOfDate } from '@/lib/domain/time/calendar';
 import type { Engine } from './engine';
-import type { TrackerState } from './state';
 
 export interface History {
   filter: EntryFilter;
-  /** Those loaded so far, newest first. */
+  /** Newest first. */
   entries: Entry[];
   rows: HistoryRow[];
   hasMore: boolean;
-  /** Of every match, loaded or not. Null when nothing is filtered. */
-  matches: { count: number; totals: CurrencyTotal[] } | null;
-}
-
-async function loadEntries(
-  repository: Repository,
-  state: TrackerState,
-  filter: EntryFilter,
-  loaded: Entry[],
-  count: number,
-) {
-  const page = await repository.entries.newestFirst({ ...filter, olderThan: loaded.at(-1) }, count);
-  const entries = [...loaded, ...page];
-  const last = page[count - 1];
-  const restOfDay = last
-    ? await repository.entries.totals({
-        ...filter,
-        olderThan: last,
-        since: startOfDay(dayOf(last.occurredAt)),
-      })
-    : [];
-  return {
-    filter,
-    entries,
-    rows: historyRows(entries, restOfDay, state.missions),
-    hasMore: last !== undefined,
-  };
 }
 
 export const queries = ({ query }: Engine) => ({
-  findEntry: (id: string) => query((repository) => repository.entries.find(id)),
+  findEntry: (id: string) => query(({ entries }) => entries.find(id)),
 
-  recentNotes: () => query((repository) => repository.entries.recentNotes()),
+  recentNotes: () => query(({ entries }) => entries.recentNotes()),
+
+  /** Those logged more than once lately, most frequent first. */
+  frequentAmounts: (currency: string) =>
+    query(async ({ entries }) =>
+      (await entries.frequentAmounts(currency)).map(({ amountMinor }) => amountMinor),
+    ),
 
   history: (filter: EntryFilter, count: number) =>
-    query(async (repository, state): Promise<History> => {
-      const found = await loadEntries(repository, state, filter, [], count);
-      if (!isFiltering(filter)) return { ...found, matches: null };
-      // When the first page holds every match, a second scan would only count it again.
-      const amounts = found.hasMore
-        ? await repository.entries.totals(filter)
-        : found.entries.map((entry) => ({ ...entry, count: 1 }));
-      const totals = totalsByCurrency(amounts, state.missions);
-      return { ...found, matches: { count: sum(amounts.map((amount) => amount.count)), totals } };
-    }),
-
-  moreHistory: (history: History, count: number) =>
-    query(async (repository, state): Promise<History> => ({
-      ...history,
-      ...(await loadEntries(repository, state, history.filter, history.entries, count)),
-    })),
-
-  incomeBySource: (currency: string, period: Period, firstWeekday: number) =>
-    query(async (repository, state) => {
-      const { now, missions } = state;
-      const { first, last } = periodAround(now, period, firstWeekday);
-      const since = startOfDay(first);
+    query(async (repository, { missions, now }): Promise<History> => {
+      const entries = await repository.entries.newestFirst(filter, count);
+      const last = entries[count - 1];
+      const restOfDay = last
+        ? await repository.entries.totals(
+            { ...filter, olderThan: last, since: startOfDate(last.occurredAt) },
+            now,
+          )
+        : [];
       return {
-        first,
-        last: period === 'year' ? dayOf(now) : last,
-        shares: sourceShares(await repository.entries.totalsBySource(currency, since, now)),
-        leavesOutOtherCurrencies: missions.some(
-          (mission) =>
-            mission.currency !== currency && countBetween(ledgerOf(state, mission.id), since, now) > 0,
-        ),
+        filter,
+        entries,
+        rows: historyRows(entries, restOfDay, missions, now),
+        hasMore: last !== undefined,
       };
     }),
+
+  /** This reads every entry, where a page of History stops as soon as it is full. */
+  matches: (filter: EntryFilter) =>
+    query(async ({ entries }, { missions, now }) => {
+      const amounts = await entries.totals(filter, now);
+      return {
+        filter,
+        count: sum(amounts.map(({ count }) => count)),
+        totals: totalsOf(amounts, missions, now),
+      };
+    }),
+
+  incomeBySource: (from: Instant, to: Instant) =>
+    query(async ({ entries }, state) =>
+      sourceShares(
+        await entries.totalsBySource(requireMission(state).currency, from, Math.min(to, state.now)),
+      ),
+    ),
 });

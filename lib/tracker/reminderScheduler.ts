@@ -1,12 +1,12 @@
 import { deviceMemory } from '@/lib/device/memory';
 import type { Notifier } from '@/lib/device/notifier';
-import { allLedgers } from '@/lib/domain/books';
-import { DAY, dayOf, HOUR } from '@/lib/domain/calendar';
-import type { Format } from '@/lib/domain/format';
-import type { Instant } from '@/lib/domain/records';
-import { LEAD_TIME, planReminders, reminderId } from '@/lib/domain/reminderPlan';
-import { type Reminder, writeReminders } from '@/lib/domain/reminderText';
-import { hasEntryOn } from '@/lib/domain/streak';
+import { allLedgers } from '@/lib/domain/missions/books';
+import { hasEntryOn } from '@/lib/domain/pace/streak';
+import type { Instant } from '@/lib/domain/records/records';
+import { LEAD_TIME, planReminders, reminderId } from '@/lib/domain/reminders/reminderPlan';
+import { type Reminder, writeReminders } from '@/lib/domain/reminders/reminderText';
+import type { Format } from '@/lib/domain/text/format';
+import { DAY, dayOf, HOUR } from '@/lib/domain/time/calendar';
 import type { TrackerState } from './state';
 import type { Tracker } from './tracker';
 
@@ -21,9 +21,7 @@ type Journal = Pick<Reminder, 'id' | 'at' | 'time'>[];
 const journalMemory = deviceMemory<Journal>('reminderJournal', []);
 
 const reasonStillHolds = (state: TrackerState, id: string, at: Instant) =>
-  planReminders(state, state.settings, at - LEAD_TIME - 1).some(
-    (planned) => planned.id === id && planned.at === at,
-  );
+  planReminders(state, at - LEAD_TIME - 1).some((planned) => planned.id === id && planned.at === at);
 
 /** Makes the system's pending notifications match the plan, and returns the plan. */
 export async function applyReminderPlan(
@@ -38,7 +36,7 @@ export async function applyReminderPlan(
 
   const due = journal.filter(({ at }) => at <= now + LEAD_TIME && at > now - REMEMBERED_FOR);
   // A time that comes round again after a flight is not sent twice. One that the user has moved is.
-  const plan = writeReminders(state, state.settings, now, format).filter(
+  const plan = writeReminders(state, now, format).filter(
     (reminder) => !due.some(({ id, time }) => id === reminder.id && time === reminder.time),
   );
   const isWanted = (pendingId: string) =>

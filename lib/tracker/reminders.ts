@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { Notifier } from '@/lib/device/notifier';
-import type { Format } from '@/lib/domain/format';
-import { anyReminderOn, REMINDER_SWITCHES, type ReminderKind } from '@/lib/domain/reminderPlan';
-import type { Reminder } from '@/lib/domain/reminderText';
+import { anyReminderOn, REMINDER_SWITCHES, type ReminderKind } from '@/lib/domain/reminders/reminderPlan';
+import type { Reminder } from '@/lib/domain/reminders/reminderText';
+import type { Format } from '@/lib/domain/text/format';
+import { noteError } from './errorLog';
 import { latestOnly } from './latestOnly';
+import { createReminderPermission } from './reminderPermission';
 import { applyReminderPlan } from './reminderScheduler';
 import type { Tracker } from './tracker';
 
@@ -11,8 +13,6 @@ interface ReminderStatus {
   plan: Reminder[];
   /** The tracker revision that the plan was made from. */
   revision: number;
-  /** The system refused permission, or withdrew it. */
-  blocked: boolean;
   failed: boolean;
 }
 
@@ -24,51 +24,44 @@ export function createReminders(tracker: Tracker, notifier: Notifier, currentFor
   const store = createStore<ReminderStatus>(() => ({
     plan: [],
     revision: -1,
-    blocked: false,
     failed: false,
   }));
   const anyOn = () => anyReminderOn(tracker.store.getState().settings);
 
-  async function followPermission(): Promise<void> {
-    if (!anyOn() && !store.getState().blocked) return;
-    const blocked = !(await notifier.isAllowed());
-    store.setState({ blocked });
-    if (blocked && anyOn()) await tracker.changeSettings(ALL_OFF);
-  }
-
-  async function obtainPermission(): Promise<boolean> {
-    const allowed = (await notifier.isAllowed()) || (await notifier.requestPermission());
-    store.setState({ blocked: !allowed });
-    return allowed;
-  }
+  const permission = createReminderPermission(notifier);
 
   /** Never rejects: a failure shows in Settings, and the next change or foreground tries again. */
   const sync = latestOnly(async () => {
     try {
-      await followPermission();
+      if (!(await permission.follow(anyOn())) && anyOn()) await tracker.changeSettings(ALL_OFF);
       const { revision } = tracker.store.getState();
       const plan = await applyReminderPlan(tracker, notifier, currentFormat());
       store.setState({ plan, revision, failed: false });
-      if (anyOn()) await tracker.stamp('lastNotificationSchedule');
-    } catch {
+      if (anyOn()) await tracker.setToNow('lastNotificationSchedule');
+    } catch (error) {
+      noteError('Scheduling reminders', error);
       store.setState({ failed: true });
     }
   });
 
   return {
     store,
+    blocked: permission.blocked,
     sync,
+
+    /** For reminders that a restore has turned on. Resolves to false if they have to go off. */
+    confirmPermission: async () => !anyOn() || permission.obtain(),
 
     /** Resolves to whether the reminder is now on. */
     async turn(kind: ReminderKind, on: boolean): Promise<boolean> {
-      if (on && !(await obtainPermission())) return false;
-      await tracker.changeSettings({ [REMINDER_SWITCHES[kind]]: on });
+      if (on && !(await permission.obtain())) return false;
+      await tracker.changeSettings({ [REMINDER_SWITCHES[kind]]: on, reminderOfferDismissed: true });
       return on;
     },
 
     /** Resolves to whether it was sent. */
     async sendTest(): Promise<boolean> {
-      if (!(await obtainPermission())) return false;
+      if (!(await permission.obtain())) return false;
       await notifier.showNow(
         'Reminders are working',
         'This is how your briefings and summaries will arrive.',

@@ -11,7 +11,7 @@ test('1, 2: a new mission, then a preset, which survive a reload', async ({ app,
   await app.tap('preset-50000');
   await app.shows({ 'entry-save': 'Save UGX 50,000' });
   await app.saveEntry({ source: 'Sales' });
-  await app.shows({ percent: '5%', 'required-daily': 'UGX 95,000', toast: /95,000/ });
+  await app.shows({ percent: '5%', 'required-daily': 'UGX 95,000', toast: /50,000 to go today/ });
 
   await page.reload();
   await app.shows({ percent: '5%', earned: 'UGX 50,000', status: 'Ahead' });

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { backupOf } from '../support/generate.mjs';
 import { DAY, expect, NOW, test } from './fixtures.mjs';
-import { doubleTextSize, layoutFaults } from './layout.mjs';
+import { doubleTextSize, fadesOver, layoutFaults } from './layout.mjs';
 
 test.use({ permissions: ['notifications'], reducedMotion: 'reduce' });
 
@@ -37,7 +37,8 @@ async function walk(app, inspect) {
   await visit('log-error', ['log-income', 'entry-save'], 'entry-error');
   await visit('log', ['preset-999999999999'], 'entry-save');
   await visit('home', ['sheet-close', 'confirm'], 'log-income');
-  await visit('milestones', ['next-milestone'], 'add-milestone');
+  await visit('workings', ['status'], 'workings');
+  await visit('milestones', ['sheet-close', 'next-milestone'], 'add-milestone');
   await visit('add-milestone', ['add-milestone', 'milestone-save'], 'milestone-save');
   await visit('history', ['sheet-close', 'back', 'tab-history'], 'day-heading');
   await visit('edit-entry', ['entry-row'], 'entry-save');
@@ -51,17 +52,16 @@ async function walk(app, inspect) {
   await visit('presets', ['edit-presets'], 'presets-save');
   await visit('edit-mission', ['back', 'edit-mission'], 'mission-save');
   await visit('new-mission', ['back', 'new-mission'], 'mission-save');
+  await app.tap('back');
+  await app.chooseFile('date,amount,note\n2027-03-01,999999999,Fare\n2027-01-01,5,\nnone,5,', 'import-csv');
+  await visit('import', [], 'import-summary');
   await visit('delete-all', ['back', 'delete-all'], 'confirm');
   await app.returnAt(NOW + 6 * DAY);
   await visit('missed', ['cancel', 'tab-home'], 'status');
   await visit('celebration', ['log-income', 'preset-2000', 'entry-save'], 'celebration-continue');
+  await visit('repeat', ['celebration-continue', 'repeat-mission'], 'carry-entries');
+  await visit('past-missions', ['mission-save', 'tab-settings', 'past-missions'], 'past-mission-row');
 }
-
-/** Text in mid-fade has no settled colour. Spinners never finish. */
-const fadesOver = (page) =>
-  page.waitForFunction(() =>
-    document.getAnimations().every(({ effect }) => effect.getTiming().iterations === Infinity),
-  );
 
 test('axe finds no serious fault on any screen', async ({ app, page }) => {
   await walk(app, async (name) => {
@@ -132,7 +132,7 @@ test('the keyboard alone sets a mission, logs income and flips a switch, and foc
   await keyboard.type('12.5');
   await tabTo('entry-save');
   await keyboard.press('Tab');
-  await expect(app.id('sheet-close')).toBeFocused();
+  await expect(app.id('entry-yesterday')).toBeFocused();
   await choose('entry-amount');
   await expect(page.getByRole('alert')).toHaveText(/Saved/);
   await expect(app.id('log-income')).toBeFocused();

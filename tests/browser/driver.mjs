@@ -61,9 +61,9 @@ export function drive(page) {
       await app.saveEntry({ amount, ...fields });
     },
 
-    async chooseFile(contents) {
+    async chooseFile(contents, testId = 'restore-backup') {
       const chooser = page.waitForEvent('filechooser');
-      await tap('restore-backup');
+      await tap(testId);
       const buffer = Buffer.from(typeof contents === 'string' ? contents : JSON.stringify(contents));
       await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
     },

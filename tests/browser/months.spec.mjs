@@ -89,7 +89,7 @@ test('a month in dollars with a typo, a missed deadline, an extension and a seco
 
   await app.returnAt(NOW + 21 * DAY);
   await app.log('100');
-  await app.shows({ status: 'Missed', toast: 'Saved. Short by $2,400.00.' });
+  await app.shows({ status: 'Missed', toast: 'Saved $100.00. Short by $2,400.00.' });
   await app.press('Extend deadline');
   await app.shows({ 'mission-preview': '7 days · $342.86 a day' });
   await app.tap('mission-save');

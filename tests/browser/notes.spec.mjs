@@ -47,7 +47,7 @@ test('every way out of the sheet asks before losing typing', async ({ app, page 
   await app.fillEntry({ note: 'unsaved' });
 
   async function drag() {
-    await app.id('sheet-grip').hover();
+    await app.id('sheet-grip').hover({ position: { x: 60, y: 20 } });
     await page.mouse.down();
     await page.mouse.move(150, 830, { steps: 8 });
     await page.mouse.up();
@@ -83,7 +83,7 @@ test('Log again copies amount, source and note to a new entry', async ({ app }) 
   await expect(app.id('entry-delete')).toBeHidden();
   await app.saveEntry();
   await app.shows({
-    'day-heading': ['TodayUGX 5,000', 'YesterdayUGX 4,000'],
+    'day-heading': ['TodayUGX 4,000UGX 1,000 upcoming', 'YesterdayUGX 4,000'],
     'entry-row': [/Upcoming/, /StallSales.*4,000/, /StallSales.*4,000/],
   });
 });
@@ -124,4 +124,26 @@ test('with 10,000 entries the oldest is found, and search, filter and scroll sur
   await expect(row).toContainText(`${note}!`);
   expect((await row.boundingBox()).y).toBe(y);
   await expect(app.id('history-search')).toHaveValue('cafe');
+});
+
+test('search shows the line that matched, and offers the filter for a source’s name', async ({ app }) => {
+  const entries = [
+    { note: 'Cake for the hall\nPaid half at the door\nBalance from my brother' },
+    { source: 'Other', amountMinor: 70 },
+  ];
+  await app.restore(backupOf({ now: NOW, entries }));
+  await app.tap('tab-history');
+  await app.id('history-search').fill('Other');
+  await app.shows({ 'entry-row': [/^Other2:00\sPMUGX\s70$/, /^….* my brotherBusiness/] });
+  await app.tap('source-offer');
+  await app.shows({ 'match-summary': '1 entry · OtherUGX 70' });
+});
+
+test('tapping History again returns to the top', async ({ app }) => {
+  await app.restore(generatedBackup({ count: 200, seed: 2, now: NOW }));
+  await app.tap('tab-history');
+  await app.id('history-list').evaluate((list) => list.scrollBy(0, 400));
+  await expect(app.id('day-heading').first()).not.toBeInViewport();
+  await app.tap('tab-history');
+  await expect(app.id('day-heading').first()).toBeInViewport();
 });

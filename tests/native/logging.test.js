@@ -2,11 +2,11 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { DAY, HOUR } from '@/lib/domain/calendar';
+import { DAY, HOUR } from '@/lib/domain/time/calendar';
 import { device } from '../support/deviceStandIns';
 import { dump, failOn } from '../support/sqlite';
 import { START } from '../support/world';
-import { fire, foreground, id, launch, logPreset, settle, tap, type, withMission } from './phone';
+import { fire, foreground, id, launch, logPreset, relaunch, settle, tap, type, withMission } from './phone';
 
 async function pickDateAndTime(testId, instant) {
   await tap(testId);
@@ -41,7 +41,7 @@ test('acceptance 1 to 3: a mission, a preset, then a celebration that a relaunch
   await pickSource('Sales');
   await tap('entry-save');
   expect(id('percent')).toHaveTextContent('5%');
-  expect(id('toast')).toHaveTextContent('Saved. Required daily is now UGX 95,000.');
+  expect(id('toast')).toHaveTextContent('Saved UGX 50,000. UGX 50,000 to go today.');
 
   await tap('log-income');
   for (const key of ['2', '1', '0', '000']) await tap(`key-${key}`);
@@ -52,8 +52,7 @@ test('acceptance 1 to 3: a mission, a preset, then a celebration that a relaunch
     { amountMinor: 210_000, source: 'Sales' },
   ]);
 
-  screen.unmount();
-  await launch();
+  await relaunch();
   expect(id('percent')).toHaveTextContent('26%');
   expect(screen.queryByTestId('celebration')).toBeNull();
 });
@@ -64,7 +63,7 @@ test('a failed save keeps the form and its typing, and a double tap then stores 
   const mend = failOn(device.sql, /INSERT INTO entries/, 'interrupted');
   await logPreset(5000);
   expect(id('toast')).toHaveTextContent(/Could not save/);
-  expect(id('entry-amount')).toHaveDisplayValue('5000');
+  expect(id('entry-amount')).toHaveDisplayValue('5,000');
 
   mend();
   fireEvent.press(id('entry-save'));
@@ -129,9 +128,63 @@ test('a database that will not open shows its error, and Retry finds the data in
   await (await withMission()).log(4000);
   device.openError = new Error('unable to open database file');
   await launch();
-  expect(screen.getByText('unable to open database file')).toBeOnTheScreen();
+  await tap('error-log');
+  expect(screen.getAllByText(/unable to open database file/)).not.toEqual([]);
+  await tap('share-errors');
+  expect(device.shared).toMatchObject([{ mimeType: 'text/plain' }]);
 
   device.openError = null;
   await tap('retry');
   expect(id('earned')).toHaveTextContent('UGX 4,000');
+});
+
+test('resuming after midnight starts a new day', async () => {
+  await (await withMission()).log(190_000);
+  await launch();
+  expect(id('today-card')).toHaveTextContent(/goal is met/);
+  jest.setSystemTime(START + 10 * HOUR);
+  await foreground();
+  expect(id('today-to-go')).toHaveTextContent('UGX 90,000');
+  expect(id('last-entry')).toHaveTextContent(/Yesterday, 14:00/);
+});
+
+test('pickers that are closed without a choice change nothing', async () => {
+  await withMission();
+  await launch();
+  await tap('log-income');
+  await tap('preset-5000');
+  await tap('entry-when');
+  if (Platform.OS === 'ios') {
+    await fire(screen.getAllByTestId('sheet-close').at(-1), 'press');
+    await fire(screen.getByLabelText('Source: Business'), 'press');
+    await fire(screen.getAllByTestId('sheet-close').at(-1), 'press');
+  } else {
+    // The date is chosen, and the time that follows it is dismissed.
+    await settle(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(START - DAY)));
+    await fire(id('entry-source'), 'blur');
+  }
+  await tap('entry-save');
+  expect(dump(device.sql).entries).toMatchObject([
+    { source: 'Business', occurredAt: expect.closeTo(START, -4) },
+  ]);
+});
+
+test('the next sheet starts on the source as it was corrected', async () => {
+  await (await withMission()).log(4000, { source: 'Business' });
+  await launch();
+  await tap('last-entry');
+  await pickSource('Sales');
+  await tap('entry-save');
+  await logPreset(5000);
+  expect(dump(device.sql).entries).toMatchObject([{ source: 'Sales' }, { source: 'Sales' }]);
+});
+
+test('note chips that cannot be read cost only the chips, and leave a trace', async () => {
+  await (await withMission()).log(4000, { note: 'Café' });
+  await launch();
+  failOn(device.sql, /GROUP BY note/, 'interrupted');
+  await logPreset(5000);
+  expect(id('earned')).toHaveTextContent('UGX 9,000');
+  for (const testId of ['tab-settings', 'error-log']) await tap(testId);
+  expect(screen.getByText(/Reading recent notes\sError: interrupted/)).toBeOnTheScreen();
 });

@@ -1,21 +1,19 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { device } from '../support/deviceStandIns';
+import { useDialog } from '@/components/ui/Dialog';
+import { hideToast } from '@/components/ui/Toast';
+import { closeServices } from '@/lib/tracker/launch';
+import { appState, device } from '../support/deviceStandIns';
 import { system } from '../support/notificationsStandIn';
 import { openWorld, START } from '../support/world';
 
-const foregroundListeners = new Set();
-
-beforeEach(async () => {
+beforeEach(() => {
   jest.useFakeTimers({ now: START });
   device.reset();
   system.reset();
-  await AsyncStorage.clear();
-  AppState.addEventListener.mockImplementation((_, listener) => {
-    foregroundListeners.add(listener);
-    return { remove: () => foregroundListeners.delete(listener) };
-  });
+  hideToast();
+  useDialog.setState({ open: null });
+  AppState.addEventListener.mockImplementation(appState.addEventListener);
 });
 
 /** Lets a command, its renders and its follow-up work finish. */
@@ -28,13 +26,19 @@ export async function settle(action = () => {}) {
 export const withMission = (mission) => openWorld({ sql: device.sql, mission });
 
 export async function launch() {
+  await closeServices();
   const now = Date.now();
   renderRouter('app');
   jest.setSystemTime(now);
   await settle();
 }
 
-export const foreground = () => settle(() => foregroundListeners.forEach((listener) => listener('active')));
+export async function relaunch() {
+  screen.unmount();
+  await launch();
+}
+
+export const foreground = () => settle(() => device.enter('active'));
 
 export const id = (testId) => screen.getByTestId(testId);
 

@@ -1,9 +1,12 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
+import { DAY, HOUR } from '@/lib/domain/time/calendar';
 import sample from '../fixtures/backup.json';
 import { device } from '../support/deviceStandIns';
 import { system } from '../support/notificationsStandIn';
-import { foreground, id, launch, logPreset, settle, tap, withMission } from './phone';
+import { START } from '../support/world';
+import { fire, foreground, id, launch, logPreset, relaunch, settle, tap, withMission } from './phone';
 
 async function openSettings() {
   await withMission();
@@ -26,11 +29,11 @@ test('acceptance 10: with permission denied the toggle reverts, and the link ope
 test('turning reminders on asks about amounts once, and Settings shows the text that was scheduled', async () => {
   await openSettings();
   await tap('briefing-toggle');
-  expect(system.scheduled()[0].title).toBe('0% of your target so far');
+  expect(system.scheduled()[0].title).toBe('11.2% of your target to go today');
   await tap('confirm');
 
   const [{ title, body, categoryIdentifier, channelId }] = system.scheduled();
-  expect(title).toMatch(/100,000 needed today/);
+  expect(title).toMatch(/111,112 to go today/);
   expect(id('upcoming-briefing')).toHaveTextContent(`Next: Tomorrow, 08:00${title}${body}`);
   expect(system.categories.get(categoryIdentifier)).toMatchObject([
     { buttonTitle: 'Log income', options: { opensAppToForeground: true } },
@@ -59,6 +62,13 @@ test('withdrawing permission turns the toggles off at the next foreground', asyn
   expect(id('open-system-settings')).toBeOnTheScreen();
   expect(system.scheduled()).toEqual([]);
 
+  await relaunch();
+  await tap('tab-settings');
+  expect(id('open-system-settings')).toBeOnTheScreen();
+  system.answer = 'denied';
+  await tap('send-test');
+  expect(id('toast')).toHaveTextContent(/notifications are blocked/);
+
   system.status = 'granted';
   await foreground();
   expect(screen.queryByTestId('open-system-settings')).toBeNull();
@@ -76,28 +86,53 @@ test('a scheduling failure shows in Settings, blocks no save, and is retried on 
 
   system.beforeSchedule = () => {};
   await foreground();
-  expect(system.scheduled()[0].title).toBe('5% of your target so far');
+  expect(system.scheduled()[0].title).toBe('10.6% of your target to go today');
 });
 
 test.each(['granted', 'denied'])(
-  'a restore brings reminders back only with permission: %s',
+  'a restore on a new phone asks for permission, and says so if reminders stay off: %s',
   async (status) => {
-    system.status = status;
+    system.answer = status;
     device.picked = Buffer.from(
       JSON.stringify({ ...sample, settings: { ...sample.settings, briefingEnabled: true } }),
     );
     await launch();
     await tap('restore-backup');
     await tap('confirm');
-    await tap('tab-settings');
     const on = status === 'granted';
+    expect(id('toast')).toHaveTextContent(on ? /entries\.$/ : /Reminders are off/);
+    await tap('tab-settings');
     expect([
       id('briefing-toggle').props.accessibilityState.checked,
       system.pending.size > 0,
       system.prompts,
-    ]).toEqual([on, on, 0]);
+    ]).toEqual([on, on, 1]);
   },
 );
+
+test('a reminder’s time changes when one is chosen, and not when the picker is closed', async () => {
+  await openSettings();
+  for (const testId of ['briefing-toggle', 'cancel', 'briefing-time']) await tap(testId);
+  if (Platform.OS === 'ios') await tap('sheet-close');
+  expect(id('upcoming-briefing')).toHaveTextContent(/Tomorrow, 08:00/);
+
+  await tap('briefing-time');
+  const evening = new Date(START + 5.5 * HOUR);
+  if (Platform.OS === 'ios') await fire(id('briefing-time-wheel'), 'valueChange', {}, evening);
+  else await settle(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, evening));
+  expect(system.scheduled()[0].at).toBe(evening.getTime());
+});
+
+test('where weeks start on Sunday, Sunday’s summary opens Intel on the week that it speaks of', async () => {
+  device.calendar.firstWeekday = 1;
+  await (await withMission()).log(30_000);
+  jest.setSystemTime(START + 6 * DAY + 4 * HOUR);
+  system.tap('weekly-2027-03-07');
+  await launch();
+  expect(id('week-total')).toHaveTextContent('UGX 30,000');
+  await tap('week-later');
+  expect(id('week-total')).toHaveTextContent('UGX 0');
+});
 
 describe.each([
   ['briefing-2027-03-01', undefined, '/'],

@@ -1,5 +1,5 @@
 import config from '@/app.json';
-import { DAY } from '@/lib/domain/calendar';
+import { DAY } from '@/lib/domain/time/calendar';
 import { device } from '../support/deviceStandIns';
 import { MISSION, START } from '../support/world';
 import { foreground, id, launch, logPreset, tap, type, withMission } from './phone';

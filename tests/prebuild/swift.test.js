@@ -1,8 +1,8 @@
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { readdirSync, readFileSync } from 'node:fs';
-import { DAY } from '@/lib/domain/calendar';
-import { widgetPayload } from '@/lib/domain/widgetTimeline';
+import { widgetPayload } from '@/lib/domain/pace/widgetTimeline';
+import { DAY } from '@/lib/domain/time/calendar';
 import { booksOf, english, MISSION, START } from '../support/world';
 
 registerDynamicLanguage({ swift });

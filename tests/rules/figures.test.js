@@ -1,27 +1,31 @@
 import * as fc from 'fast-check';
-import { sum } from '@/lib/domain/arithmetic';
-import { DAY, isoDate, periodAround, startOfDay } from '@/lib/domain/calendar';
-import { evaluateMilestones, withAutomaticMilestones } from '@/lib/domain/milestones';
-import { countdownAt, paceAt } from '@/lib/domain/pace';
-import { gapText, requiredDailyCaption } from '@/lib/domain/paceText';
-import { SOURCES } from '@/lib/domain/records';
-import { sourceShares, statisticsOf } from '@/lib/domain/statistics';
-import { streakCounter } from '@/lib/domain/streak';
+import { EMPTY_LEDGER } from '@/lib/domain/entries/ledger';
+import { evaluateMilestones, withAutomaticMilestones } from '@/lib/domain/missions/milestones';
+import { sum } from '@/lib/domain/money/arithmetic';
+import { countdownAt, paceAt } from '@/lib/domain/pace/pace';
+import { gapText, previewText, requiredDailyCaption, resultText } from '@/lib/domain/pace/paceText';
+import { progressAt } from '@/lib/domain/pace/progress';
+import { sourceShares, statisticsOf } from '@/lib/domain/pace/statistics';
+import { streakAt } from '@/lib/domain/pace/streak';
+import { workingsOf } from '@/lib/domain/pace/workings';
+import { SOURCES } from '@/lib/domain/records/records';
+import { DAY, isoDate, MINUTE, periodAround, startOfDay } from '@/lib/domain/time/calendar';
 import cases from '../fixtures/figures.json';
-import { booksOf } from '../support/world';
+import { booksOf, START } from '../support/world';
 
 const dateOf = (day) => isoDate(startOfDay(day));
 
 test.each(cases)('$name', (example) => {
   setZone(example.zone);
   const now = Date.parse(example.now);
-  const { mission, ledger } = booksOf(example);
+  const books = booksOf(example);
+  const { mission, ledger } = books;
   const pace = paceAt(mission, ledger, now);
   const statistics = statisticsOf({ mission, ledger, now });
   const left = countdownAt(mission.deadlineAt, now);
   const milestones = evaluateMilestones(
     withAutomaticMilestones([], mission, () => 'id'),
-    pace.earnedMinor,
+    ledger,
     now,
   );
 
@@ -30,7 +34,7 @@ test.each(cases)('$name', (example) => {
     ...statistics,
     countdown: left && [left.days, left.hours, left.minutes],
     reached: milestones.filter(({ reachedAt }) => reachedAt).map(({ label }) => parseInt(label, 10)),
-    streak: streakCounter([ledger])(now),
+    streak: streakAt(books, now),
     projectedFinish:
       typeof statistics.projectedFinish === 'number'
         ? dateOf(statistics.projectedFinish)
@@ -39,8 +43,8 @@ test.each(cases)('$name', (example) => {
 });
 
 test.each([
-  ['acceptance 8', '700000 left over 5 days', '200000 below pace'],
-  ['exactly 105%', '475000 left over 5 days', '25000 above pace'],
+  ['acceptance 8', '700000 to go in 5 days', '200000 below pace'],
+  ['exactly 105%', '475000 to go in 5 days', '25000 above pace'],
   ['at the deadline', 'Short by 90000', null],
   ['met too late', 'Reached after the deadline', null],
   ['over the target', 'Target reached', null],
@@ -48,7 +52,10 @@ test.each([
   const example = cases.find((row) => row.name === name);
   const { mission, ledger } = booksOf(example);
   const pace = paceAt(mission, ledger, Date.parse(example.now));
-  expect([requiredDailyCaption(pace, String), gapText(pace, String)]).toEqual([caption, gap]);
+  expect([(gap ? requiredDailyCaption : resultText)(pace, String), gapText(pace, String)]).toEqual([
+    caption,
+    gap,
+  ]);
 });
 
 test.each([
@@ -68,8 +75,8 @@ test('a streak runs across missions, and across years of clock changes', () => {
   const everyOtherDay = (offset) =>
     Array.from({ length: 400 }, (_, index) => [now - (2 * index + offset) * DAY, 1]);
   const ledgers = [0, 1].map((offset) => booksOf({ mission: {}, entries: everyOtherDay(offset) }).ledger);
-  expect(streakCounter(ledgers)(now)).toBe(800);
-  expect(streakCounter(ledgers.slice(1))(now)).toBe(1);
+  const streakOf = (some) => streakAt({ ledgers: new Map(some.entries()), settings: { restDays: [] } }, now);
+  expect([streakOf(ledgers), streakOf(ledgers.slice(1))]).toEqual([800, 1]);
 });
 
 test('source percentages sum to 100, each within a point of its true share', () => {
@@ -83,4 +90,59 @@ test('source percentages sum to 100, each within a point of its true share', () 
         expect(Math.abs(percent - (100 * amountMinor) / sum(amounts))).toBeLessThan(1);
     }),
   );
+});
+
+const TEN_DAYS = { targetMinor: 1_000_000, startAt: START, deadlineAt: START + 10 * DAY };
+
+test('with nothing earned a mission is not judged for its first day', () => {
+  const verdicts = (entries) =>
+    [-1, MINUTE, DAY - 1, DAY].map((elapsed) => {
+      const { pace } = progressAt(booksOf({ mission: TEN_DAYS, entries }), START + elapsed);
+      return [pace.verdict, gapText(pace, String)];
+    });
+  const unjudged = [
+    ['Not started', null],
+    ['Just started', null],
+    ['Just started', null],
+    ['Behind', '100000 below pace'],
+  ];
+  expect(verdicts([])).toEqual(unjudged);
+  expect(verdicts([[START + 5 * DAY, 500]])).toEqual(unjudged);
+});
+
+test('a mission that starts later previews its own days', () => {
+  const mission = { ...TEN_DAYS, startAt: START + 20 * DAY, deadlineAt: START + 30 * DAY };
+  expect(previewText(paceAt(mission, EMPTY_LEDGER, START), String)).toBe('10 days · 100000 a day');
+});
+
+test('days before the start count toward the average, and a late finish says how late', () => {
+  const statistics = (entries) => statisticsOf({ ...booksOf({ mission: TEN_DAYS, entries }), now: START });
+  expect(statistics([0, 1, 2, 3].map((days) => [START - days * DAY, 50_000]))).toMatchObject({
+    averageDayMinor: 50_000,
+    bestDayMinor: 50_000,
+    daysLate: 6,
+  });
+  expect(statistics([[START, 100_000]]).daysLate).toBe(0);
+});
+
+test('the workings give each figure’s own sum', () => {
+  const books = booksOf({
+    mission: TEN_DAYS,
+    entries: [
+      [START, 100_000],
+      [START + DAY, 20_000],
+    ],
+    settings: { restDays: [0] },
+  });
+  const sums = (now) =>
+    workingsOf(progressAt(books, now), String).map(({ sum, result }) => `${sum}: ${result}`);
+  expect(sums(START + DAY)).toEqual([
+    '880000 to go ÷ 9 days left: 97778',
+    '900000 to go when today began ÷ 8 working days left: 112500',
+    '120000 earned, where an even pace would be at 100000: Ahead',
+  ]);
+  expect(sums(START + 6 * DAY)[1]).toBe(
+    'The 880000 to go when today began is shared among the 3 working days left: Rest day',
+  );
+  expect(sums(START + 10 * DAY)).toEqual(['120000 earned of 1000000: Missed']);
 });

@@ -1,12 +1,18 @@
 import * as fc from 'fast-check';
-import { entryProblems, suggestNotes } from '@/lib/domain/entry';
-import { searchTerms, splitByMatches } from '@/lib/domain/search';
-import { fold } from '@/lib/domain/text';
-import { english } from '../support/world';
+import { checkedEntry, timingRemark } from '@/lib/domain/entries/entry';
+import { excerptOf, splitByMatches } from '@/lib/domain/entries/highlight';
+import { chipLabels, suggestNotes } from '@/lib/domain/entries/noteSuggestions';
+import { searchTerms } from '@/lib/domain/entries/search';
+import { fold } from '@/lib/domain/text/fold';
+import { createFormat } from '@/lib/domain/text/format';
+import { isolated } from '@/lib/domain/text/text';
+import { DAY, HOUR } from '@/lib/domain/time/calendar';
+import { english, MISSION, START } from '../support/world';
 
 test('a note may hold 200 code points, not counting the space around it', () => {
-  expect(entryProblems({ note: ` ${'😀'.repeat(200)}\n` }).note).toBeUndefined();
-  expect(entryProblems({ note: '😀'.repeat(201) }).note).toBe('The note is too long: 201 of 200 characters.');
+  const withNote = (note) => checkedEntry({ amountMinor: 1, source: 'Other', occurredAt: START, note });
+  expect(withNote(` ${'😀'.repeat(200)}\n`).note).toBe('😀'.repeat(200));
+  expect(() => withNote('😀'.repeat(201))).toThrow('The note is too long: 201 of 200 characters.');
 });
 
 test.each([
@@ -19,6 +25,10 @@ test.each([
   ['Łódź', 'lodz'],
   ['Đồng', 'dong'],
   ['مُحَمَّد', 'محمد'],
+  ['فاتورة', 'فاتوره'],
+  ['مصطفى', 'مصطفي'],
+  ['バイト', 'ばいと'],
+  ['ﾊﾞｲﾄ', 'ばいと'],
   ['baker’s', "baker's"],
   ['ＡＢＣ١٢', 'abc12'],
 ])('%s is searched as %s is', (written, typed) => {
@@ -65,4 +75,38 @@ test('highlighting never alters the text', () => {
       ).toBe(note + more);
     }),
   );
+});
+
+test('a match deep in a note is brought into its row', () => {
+  const note =
+    'Delivered the cake to the hall\nPaid half in cash at the door\nBalance from the caterer on Friday';
+  expect(excerptOf(split(note, 'caterer')).map((run) => run.text)).toEqual([
+    '…ance from the ',
+    'caterer',
+    ' on Friday',
+  ]);
+});
+
+test('chips for notes that begin alike show where they differ', () => {
+  expect(
+    chipLabels([
+      'Monthly website maintenance for the bakery',
+      'Monthly website maintenance for the school',
+      'Logo\njob',
+    ]),
+  ).toEqual(['Monthly… bakery', 'Monthly… school', 'Logo job']);
+});
+
+test('a date that is both upcoming and late says Upcoming first, and how far off it is', () => {
+  const remark = (occurredAt, now = START) => timingRemark(occurredAt, { ...MISSION, startAt: START }, now);
+  expect(remark(START + 358 * DAY)).toBe('Upcoming: it counts in 358 days, after the deadline.');
+  expect(remark(START + HOUR)).toBe('Upcoming: it counts later today.');
+  expect(remark(START + 11 * DAY, START + 12 * DAY)).toMatch(/^After the deadline/);
+});
+
+test('right-to-left amounts, dates and names are isolated, and an override in a name is disarmed', () => {
+  const arabic = createFormat('ar-EG');
+  for (const text of [arabic.money(1250, 'EGP'), arabic.date(START), arabic.time(START), isolated('رسوم')])
+    expect(text).toMatch(/^\u2068[^\u2068]*\u2069$/);
+  expect([isolated('School fees\u202e'), isolated('a\u2069\u202eb')]).toEqual(['School fees', 'ab']);
 });

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
-import { DAY, HOUR } from '@/lib/domain/calendar';
-import { paceAt } from '@/lib/domain/pace';
-import { streakCounter } from '@/lib/domain/streak';
-import { widgetPayload } from '@/lib/domain/widgetTimeline';
+import { todayText } from '@/lib/domain/pace/paceText';
+import { progressAt } from '@/lib/domain/pace/progress';
+import { streakAt } from '@/lib/domain/pace/streak';
+import { widgetPayload } from '@/lib/domain/pace/widgetTimeline';
+import { DAY, HOUR } from '@/lib/domain/time/calendar';
 import { booksOf, english, START } from '../support/world';
 
 const frameAt = ({ timeline }, instant) => timeline.findLast(({ at }) => at <= instant);
@@ -10,6 +11,7 @@ const frameAt = ({ timeline }, instant) => timeline.findLast(({ at }) => at <= i
 test('for two weeks the widget shows the app’s own figures, changing at the exact instant', () => {
   const scenario = fc.record({
     zone: fc.constantFrom('Africa/Kampala', 'America/New_York', 'Asia/Kathmandu'),
+    restDays: fc.uniqueArray(fc.nat(6), { maxLength: 6 }),
     targetMinor: fc.integer({ min: 1, max: 2_000_000 }),
     startAt: fc.integer({ min: START - 20 * DAY, max: START + 3 * DAY }),
     length: fc.integer({ min: HOUR, max: 50 * DAY }),
@@ -21,19 +23,24 @@ test('for two weeks the widget shows the app’s own figures, changing at the ex
     ),
   });
   fc.assert(
-    fc.property(fc.noBias(scenario), ({ zone, targetMinor, startAt, length, entries }) => {
+    fc.property(fc.noBias(scenario), ({ zone, restDays, targetMinor, startAt, length, entries }) => {
       setZone(zone);
-      const books = booksOf({ mission: { targetMinor, startAt, deadlineAt: startAt + length }, entries });
+      const books = booksOf({
+        mission: { targetMinor, startAt, deadlineAt: startAt + length },
+        entries,
+        settings: { restDays },
+      });
       const payload = widgetPayload(books, START, english);
       const edges = payload.timeline.flatMap(({ at }) => [at - 1, at]);
       const samples = Array.from({ length: 48 }, (_, index) => START + index * 7 * HOUR);
 
       for (const instant of [...edges, ...samples].filter((at) => at >= START && at < START + 14 * DAY)) {
-        const pace = paceAt(books.mission, books.ledger, instant);
-        const streak = streakCounter([books.ledger])(instant);
+        const { pace, today } = progressAt(books, instant);
+        const streak = streakAt(books, instant);
         expect(frameAt(payload, instant)).toMatchObject({
           percent: `${pace.percent}%`,
-          status: pace.status,
+          status: pace.verdict,
+          today: today && todayText(today, (minor) => english.money(minor, 'UGX'), english),
           requiredDaily: /Completed|Missed/.test(pace.status)
             ? null
             : english.money(pace.requiredDailyMinor, 'UGX'),
@@ -73,5 +80,19 @@ test('the bar stops at full, and a completed mission shows no countdown', () => 
     progress: 1,
     status: 'Completed',
     ending: 'Target reached',
+  });
+});
+
+test('while amounts are hidden the widget shows none', () => {
+  const books = booksOf({
+    mission: { targetMinor: 9000, startAt: START, deadlineAt: START + 3 * DAY },
+    entries: [[START, 1300]],
+    settings: { amountsHidden: true },
+  });
+  expect(widgetPayload(books, START, english).timeline[0]).toMatchObject({
+    percent: '14%',
+    earned: '•••• of ••••',
+    requiredDaily: '••••',
+    today: '•••• to go today',
   });
 });

@@ -6,15 +6,11 @@ jest.mock('expo-document-picker', () => require('./deviceStandIns').documentPick
 jest.mock('@bacons/apple-targets', () => require('./deviceStandIns').appleTargets);
 jest.mock('expo-notifications', () => require('./notificationsStandIn'));
 jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-// The app opens its database once per process. Here each render is a new launch.
-jest.mock('@/lib/tracker/launch', () => ({
-  launchServices: () => require('@/lib/tracker/services').openServices(),
-}));
+
+// React Native's own mock leaves this method of the real TextInput out.
+require('react-native').TextInput.prototype.setSelection = jest.fn();

@@ -1,7 +1,10 @@
-import { readBackup } from '@/lib/domain/backup';
-import { DAY } from '@/lib/domain/calendar';
-import { createFormat } from '@/lib/domain/format';
-import { createLedger } from '@/lib/domain/ledger';
+import { createLedger } from '@/lib/domain/entries/ledger';
+import { readBackup } from '@/lib/domain/files/backup';
+import { readCsv } from '@/lib/domain/files/csvTable';
+import { defaultSettings } from '@/lib/domain/records/settings';
+import { writeReminders } from '@/lib/domain/reminders/reminderText';
+import { createFormat } from '@/lib/domain/text/format';
+import { DAY } from '@/lib/domain/time/calendar';
 import { openDatabase } from '@/lib/storage/database';
 import { progressOf } from '@/lib/tracker/state';
 import { openTracker } from '@/lib/tracker/tracker';
@@ -14,6 +17,7 @@ export const MISSION = {
   currency: 'UGX',
   deadlineAt: START + 10 * DAY,
 };
+export const MONDAY = 1;
 export const english = createFormat('en-US');
 
 export const plainSpaces = (text) => text.replace(/[\u00a0\u202f]/g, ' ');
@@ -21,10 +25,22 @@ export const plainSpaces = (text) => text.replace(/[\u00a0\u202f]/g, ' ');
 export const parseBackup = (file) =>
   readBackup(new TextEncoder().encode(typeof file === 'string' ? file : JSON.stringify(file)));
 
+export const csvRequest = (text, choices = {}) => ({
+  table: readCsv(Buffer.from(text)),
+  choices,
+  format: english,
+});
+
+/** Each planned reminder's title and body, by its id. */
+export const reminderTexts = (books, now) =>
+  Object.fromEntries(
+    writeReminders(books, now, english).map(({ id, title, body }) => [id, plainSpaces(`${title} | ${body}`)]),
+  );
+
 const instant = (value) => new Date(value).getTime();
 
 /** A mission and its `[occurredAt, amountMinor]` entries, as the rules take them. */
-export function booksOf({ mission: given, entries }) {
+export function booksOf({ mission: given, entries, settings }) {
   const mission = {
     id: 'm',
     currency: 'UGX',
@@ -38,13 +54,24 @@ export function booksOf({ mission: given, entries }) {
     sorted.map(([at]) => at),
     sorted.map(([, amount]) => amount),
   );
-  return { mission, ledger, missions: [mission], ledgers: new Map([[mission.id, ledger]]) };
+  return {
+    mission,
+    ledger,
+    missions: [mission],
+    ledgers: new Map([[mission.id, ledger]]),
+    settings: { ...defaultSettings(MONDAY), ...settings },
+  };
 }
 
 let ids = 0;
 
 /** A tracker on real SQLite, with a clock that the test moves by setting `now`. */
-export async function openWorld({ sql = connect(), now = START, mission = MISSION } = {}) {
+export async function openWorld({
+  sql = connect(),
+  now = START,
+  mission = MISSION,
+  firstWeekday = MONDAY,
+} = {}) {
   const world = {
     sql,
     now,
@@ -64,6 +91,7 @@ export async function openWorld({ sql = connect(), now = START, mission = MISSIO
       world.tracker = await openTracker({
         database: await openDatabase(sql),
         clock: () => world.now,
+        firstWeekday: () => firstWeekday,
         newId: () => `id-${++ids}`,
       });
     },

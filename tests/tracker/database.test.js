@@ -1,13 +1,14 @@
 import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { writeBackup } from '@/lib/domain/backup';
+import { searchTerms } from '@/lib/domain/entries/search';
+import { writeBackup } from '@/lib/domain/files/backup';
 import { openDatabase } from '@/lib/storage/database';
 import { MIGRATIONS } from '@/lib/storage/migrations';
 import { explainFailure } from '@/lib/tracker/failures';
 import sample from '../fixtures/backup.json';
 import { connect, dump } from '../support/sqlite';
-import { openWorld } from '../support/world';
+import { english, openWorld, parseBackup } from '../support/world';
 
 let folder, file;
 beforeEach(() => {
@@ -31,6 +32,7 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
     expect(
       (await world.tracker.history({ terms: [{ word: 'cafe', amounts: [] }], source: null }, 5)).entries,
     ).toHaveLength(1);
+    expect(world.state().settings.restDays).toEqual(format > 1 ? [0] : []);
     await world.log(35_000);
     expect(world.progress().pace.percent).toBe(30);
     await world.sql.closeAsync();
@@ -81,5 +83,40 @@ test('after deleting all data no note is readable in the files, edited or not', 
   await world.tracker.clearRecords();
   await world.tracker.scrub();
   expect(/confidential|school fees/i.test(onDisk())).toBe(false);
+  await world.sql.closeAsync();
+});
+
+test('format 1 has its search text rebuilt and its half emoji mended', async () => {
+  copyFileSync(join(__dirname, '../fixtures/database-1.sqlite'), file);
+  const { raw } = connect(file);
+  const halfEmoji = (length) => `json_extract('"${'x'.repeat(length - 1)}\\ud83d"', '$')`;
+  raw
+    .exec(
+      `
+    UPDATE entries SET note = 'バイト', searchText = 'バイト sales' WHERE position = 1;
+    UPDATE entries SET note = ${halfEmoji(200)} WHERE position = 2;
+    UPDATE missions SET name = ${halfEmoji(40)};
+  `,
+    )
+    .close();
+
+  const world = await openWorld({ sql: connect(file), mission: null, now: Date.parse(sample.exportedAt) });
+  expect((await world.tracker.matches({ terms: searchTerms('ばいと', [], english) })).count).toBe(1);
+  await world.log(1_000_000);
+  const records = await world.tracker.allRecords();
+  expect(parseBackup(writeBackup(records, world.now))).toMatchObject({
+    missions: records.missions,
+    entries: records.entries,
+  });
+  await world.sql.closeAsync();
+});
+
+test('committed records do not stay in the write-ahead log', async () => {
+  const world = await openWorld({ sql: connect(file) });
+  for (let count = 0; count < 20; count++) await world.log(1000);
+  await world.tracker.recentNotes();
+  expect(readFileSync(`${file}-wal`)).toHaveLength(0);
+  copyFileSync(file, join(folder, 'alone.db'));
+  expect(dump(connect(join(folder, 'alone.db'))).entries).toHaveLength(20);
   await world.sql.closeAsync();
 });

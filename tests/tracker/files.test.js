@@ -1,11 +1,14 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
-import { readBackup, writeBackup } from '@/lib/domain/backup';
-import { DAY, HOUR } from '@/lib/domain/calendar';
-import { writeCsv } from '@/lib/domain/csv';
-import { CURRENCY_CODES } from '@/lib/domain/currencies';
-import { awaitsCelebration } from '@/lib/domain/milestones';
-import { SOURCES } from '@/lib/domain/records';
+import { readBackup, writeBackup } from '@/lib/domain/files/backup';
+import { writeCsv } from '@/lib/domain/files/csv';
+import { guardFormulas, removeGuards } from '@/lib/domain/files/formulaGuard';
+import { restoreLosses } from '@/lib/domain/files/restoreLosses';
+import { awaitsCelebration } from '@/lib/domain/missions/milestones';
+import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
+import { MAX_BACKUP_MEGABYTES } from '@/lib/domain/records/limits';
+import { SOURCES } from '@/lib/domain/records/records';
+import { DAY, HOUR } from '@/lib/domain/time/calendar';
 import sample from '../fixtures/backup.json';
 import { backupOf } from '../support/generate.mjs';
 import { dump } from '../support/sqlite';
@@ -46,6 +49,17 @@ describe('CSV', () => {
     );
     expect(dump(world.sql).entries.map(({ note }) => note)).toEqual(notes);
   });
+
+  test('no part of a note starts a formula wherever a spreadsheet splits, and the guards come off again', () => {
+    expect(guardFormulas('a;=1+1\n-2\t"@x')).toBe(`a;'=1+1\n'-2\t'"@x`);
+    fc.assert(
+      fc.property(fc.string({ unit: fc.constantFrom(...`=+-@;,'" \t\r\na`) }), (note) => {
+        expect(guardFormulas(note)).not.toMatch(/(^|[;\t\r\n])[" ]*[=+\-@]/);
+        expect(removeGuards(guardFormulas(note))).toBe(note);
+      }),
+      { numRuns: 2000 },
+    );
+  });
 });
 
 describe('backup', () => {
@@ -60,7 +74,10 @@ describe('backup', () => {
   ])('format 1 restores whole %s', async (_, text) => {
     const world = await openWorld({ now: Date.parse(sample.exportedAt) });
     await world.tracker.replaceRecords(parseBackup(text));
-    expect(JSON.parse(await backupText(world))).toEqual(sample);
+    expect(JSON.parse(await backupText(world))).toEqual({
+      ...sample,
+      settings: { ...sample.settings, restDays: [] },
+    });
     expect(world.progress().pace.earnedMinor).toBe(265_000);
   });
 
@@ -73,11 +90,11 @@ describe('backup', () => {
   test.each([
     ['incomplete or damaged', pretty.slice(0, 900)],
     ['is empty', ''],
-    ['a CSV export, not a backup', '\ufeffdate,time,amount,currency,source,note\r\n'],
+    ['use Import CSV', '\ufeffdate,time,amount,currency,source,note\r\n'],
     ['not a backup from this app', '[1, 2]'],
     ['newer version', altered((file) => (file.version = 2))],
     [
-      'amountMinor of entry 2 must be a positive amount',
+      'amountMinor of entry 2 cannot be used. The amount must be more than zero.',
       altered((file) => (file.entries[1].amountMinor = -5)),
     ],
     ['amountMinor of entry 1 must be a whole number', altered((file) => (file.entries[0].amountMinor = 1.5))],
@@ -87,7 +104,10 @@ describe('backup', () => {
       'more than one current mission',
       altered((file) => file.missions.push({ ...file.missions[0], id: 'b', status: 'missed' })),
     ],
-    ['currency of mission 1 is not one of', altered((file) => (file.missions[0].currency = 'XXX'))],
+    [
+      'currency of mission 1 cannot be used. That is not one of',
+      altered((file) => (file.missions[0].currency = 'XXX')),
+    ],
     [
       'mission 1 does not start before',
       altered((file) => (file.missions[0].startAt = file.missions[0].deadlineAt)),
@@ -100,7 +120,10 @@ describe('backup', () => {
       'occurredAt of entry 2 must be a date',
       altered((file) => (file.entries[1].occurredAt = '2027-03-01T10:00:00')),
     ],
-    ['note of entry 1 is longer than 200', altered((file) => (file.entries[0].note = 'x'.repeat(201)))],
+    [
+      'note of entry 1 cannot be used. The note is too long',
+      altered((file) => (file.entries[0].note = 'x'.repeat(201))),
+    ],
     ['milestone 2 repeats', altered((file) => (file.milestones[1].label = '25%'))],
     ['settings.briefingTime must be a time', altered((file) => (file.settings.briefingTime = '25:00'))],
     ['entries is missing', altered((file) => delete file.entries)],
@@ -112,12 +135,9 @@ describe('backup', () => {
     expect(() => readBackup(Buffer.from(pretty, encoding))).toThrow('not UTF-8');
   });
 
-  test('a restore celebrates nothing, and counts the entries that it would lose', async () => {
+  test('a restore celebrates nothing', async () => {
     const world = await openWorld();
-    await world.log(1, { id: 'entry-0' });
-    await world.log(2);
     const backup = parseBackup(backupOf({ now: START, entries: [{ amountMinor: 600_000 }] }));
-    expect(await world.tracker.countEntriesMissingFrom(backup)).toBe(1);
 
     await world.tracker.replaceRecords(backup);
     await world.relaunch();
@@ -125,6 +145,96 @@ describe('backup', () => {
       ['25%', '50%'],
       false,
     ]);
+  });
+
+  test('a restore says what this device has that the file lacks or holds differently', async () => {
+    const world = await openWorld();
+    const entry = await world.log(2500);
+    const backup = parseBackup(await backupText(world));
+    const losses = async () => restoreLosses(await world.tracker.allRecords(), backup);
+    world.now += 20 * DAY;
+    await world.tracker.setToNow('lastBackupAt');
+    expect(await losses()).toEqual([]);
+
+    await world.tracker.editEntry({ ...entry, amountMinor: 25_000, note: 'corrected' });
+    expect(await losses()).toEqual(['1 entry here is different in it and would be overwritten.']);
+    await world.log(1);
+    await world.tracker.editMission({ ...MISSION, name: 'Renamed' });
+    await world.tracker.addMilestone({ label: 'Rent', thresholdMinor: 9 });
+    await world.tracker.savePresets([1]);
+    await world.tracker.changeSettings({ restDays: [0] });
+    expect(await losses()).toEqual([
+      '1 entry here is not in it and would be lost.',
+      '1 entry here is different in it and would be overwritten.',
+      'It differs from this device in its missions, milestones, presets, settings.',
+    ]);
+
+    await world.tracker.changeSettings({ amountsHidden: true });
+    await world.tracker.replaceRecords(backup);
+    expect(world.state().settings).toMatchObject({
+      lastBackupAt: world.now,
+      amountsHidden: true,
+      restDays: [],
+    });
+  });
+
+  test.each([
+    ['a photo', Buffer.from('ffd8ffe000104a46494600010100002c01', 'hex')],
+    ['nested brackets', Buffer.alloc(2e7, '[')],
+    [
+      'nested brackets under a header',
+      Buffer.from(`{"format":"income-goal-tracker","entries":${'['.repeat(2e7)}`),
+    ],
+  ])('%s is not a backup, and is never parsed', (_, bytes) => {
+    const parsing = jest.spyOn(JSON, 'parse');
+    expect(() => readBackup(bytes)).toThrow('not a backup from this app');
+    expect(parsing.mock.calls.filter(([text]) => text.length > 1e6)).toEqual([]);
+    parsing.mockRestore();
+  });
+
+  test('what an earlier release wrote for half an emoji, or for equal labels, restores', () => {
+    const file = altered(({ entries, missions, milestones }) => {
+      entries[0].note = `${'['.repeat(199)}\ufffd\ufffd\ufffd`;
+      missions[0].startAt = '1969-12-31T21:00:00.000Z';
+      milestones.push({ ...milestones[0], id: 'twin', kind: 'custom' });
+    });
+    expect(parseBackup(file).entries[0].note).toBe(`${'['.repeat(199)}\ufffd`);
+  });
+
+  test.each(['😀', '\x01'])(
+    '100,000 of the largest entries, noted in %j, fit the limit',
+    async (character) => {
+      const world = await openWorld();
+      await world.log(1e12, { note: character.repeat(200) });
+      const [entry] = JSON.parse(await backupText(world)).entries;
+      const line = `${JSON.stringify({ ...entry, id: sample.entries[0].id, missionId: sample.missions[0].id })},\n`;
+      expect(Buffer.byteLength(line) * 100_000).toBeLessThan(MAX_BACKUP_MEGABYTES * 2 ** 20);
+    },
+  );
+
+  test('one is offered once 14 days’ entries are in none, and can be put off for 30 days', async () => {
+    const world = await openWorld();
+    const { backupIsDue, setToNow } = world.tracker;
+    const logDays = async (first, last) => {
+      for (let day = first; day <= last; day++) await world.log(1, { occurredAt: START - day * DAY });
+    };
+    await logDays(1, 13);
+    await logDays(1, 13);
+    expect(await backupIsDue()).toBe(false);
+    await logDays(14, 14);
+    expect(await backupIsDue()).toBe(true);
+
+    await setToNow('backupOfferDismissedAt');
+    world.now += 30 * DAY - 1;
+    expect(await backupIsDue()).toBe(false);
+    world.now++;
+    expect(await backupIsDue()).toBe(true);
+
+    await setToNow('lastBackupAt');
+    expect(await backupIsDue()).toBe(false);
+    world.now++;
+    await logDays(1, 14);
+    expect(await backupIsDue()).toBe(true);
   });
 
   test('backup, delete all and restore gives the same records', async () => {
@@ -142,6 +252,7 @@ describe('backup', () => {
     });
     const settings = fc.record({
       weeklyDay: fc.nat(6),
+      restDays: fc.uniqueArray(fc.nat(6), { maxLength: 6 }),
       briefingEnabled: fc.boolean(),
       reminderAmountsShown: fc.boolean(),
     });
@@ -162,7 +273,7 @@ describe('backup', () => {
           }
           await tracker.savePresets(presets);
           await tracker.changeSettings(changes);
-          await tracker.stamp('lastBackupAt');
+          await tracker.setToNow('lastBackupAt');
           const [before, text] = [dump(world.sql), await backupText(world)];
 
           await tracker.clearRecords();

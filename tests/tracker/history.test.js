@@ -1,11 +1,14 @@
-import { DAY, HOUR } from '@/lib/domain/calendar';
-import { CURRENCY_CODES } from '@/lib/domain/currencies';
-import { searchTerms } from '@/lib/domain/search';
+import { incomeSince } from '@/lib/domain/entries/periodIncome';
+import { searchTerms } from '@/lib/domain/entries/search';
+import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
+import { DAY, HOUR } from '@/lib/domain/time/calendar';
 import { generatedBackup } from '../support/generate.mjs';
 import { english, MISSION, openWorld, parseBackup, START } from '../support/world';
 
-const search = (world, query, { source = null, count = 50 } = {}) =>
-  world.tracker.history({ terms: searchTerms(query, ['UGX', 'EUR'], english), source }, count);
+async function search({ tracker }, query, { source = null, count = 50 } = {}) {
+  const filter = { terms: searchTerms(query, ['UGX', 'EUR'], english), source };
+  return { ...(await tracker.history(filter, count)), matches: await tracker.matches(filter) };
+}
 
 describe('search', () => {
   let world;
@@ -18,6 +21,7 @@ describe('search', () => {
     await world.log(900, { note: `a_b "it's"; --` });
     await world.tracker.startMission({ ...MISSION, currency: 'EUR' });
     await world.log(1250, { note: 'logo tweak', source: 'Other' });
+    await world.log(1905, { note: 'fare', source: 'Other' });
     await world.log(4000, { note: 'forty euros', source: 'Other' });
   });
 
@@ -37,6 +41,8 @@ describe('search', () => {
     ['€12.50', ['logo tweak']],
     ['12', ['logo tweak']],
     ['12.00', []],
+    ...['19', '19.', '19.0', '19.05'].map((query) => [query, ['fare']]),
+    ['19.1', []],
     ['logo 50', ['logo job']],
     ['logo rent', []],
     ['1 '.repeat(200), []],
@@ -47,7 +53,7 @@ describe('search', () => {
   test.each([1, 50])('matches are counted and totalled per currency, with %i to a page', async (count) => {
     const { matches } = await search(world, 'logo', { count });
     expect(matches.count).toBe(2);
-    expect(matches.totals).toEqual(
+    expect(matches.totals.due).toEqual(
       expect.arrayContaining([
         { currency: 'EUR', amountMinor: 1250 },
         { currency: 'UGX', amountMinor: 50 },
@@ -57,7 +63,7 @@ describe('search', () => {
 
   test.each([12, 100])('%i numbers in every currency stay within SQLite’s limits', async (count) => {
     const terms = searchTerms('111 '.repeat(count), CURRENCY_CODES, english);
-    expect((await world.tracker.history({ terms, source: null }, 5)).matches.count).toBe(0);
+    expect((await world.tracker.matches({ terms, source: null })).count).toBe(0);
   });
 
   test('the source filter narrows a search', async () => {
@@ -72,11 +78,13 @@ test('a day’s total is whole when the day spans pages, and paging skips no ent
   await world.log(1000, { occurredAt: START - DAY });
   for (const amount of [1, 2, 4, 8, 16]) await world.log(amount);
   const outline = ({ rows }) =>
-    rows.map((row) => (row.kind === 'day' ? `total ${row.totals[0].amountMinor}` : row.entry.amountMinor));
+    rows.map((row) =>
+      row.kind === 'day' ? `total ${row.totals.due[0].amountMinor}` : row.entry.amountMinor,
+    );
 
   const first = await search(world, '', { count: 2 });
   expect(outline(first)).toEqual(['total 31', 16, 8]);
-  const all = await world.tracker.moreHistory(await world.tracker.moreHistory(first, 2), 5);
+  const all = await search(world, '', { count: 9 });
   expect([outline(all), all.hasMore]).toEqual([['total 31', 16, 8, 4, 2, 1, 'total 1000', 1000], false]);
 });
 
@@ -120,6 +128,20 @@ test('notes are trimmed, blank ones are null, and ones that look like other data
   ]);
 });
 
+test('upcoming money is named beside a day’s total and a search’s, and is in neither', async () => {
+  const world = await openWorld();
+  await world.log(100);
+  for (const amount of [20, 3]) await world.log(amount, { occurredAt: START + HOUR });
+  const totals = {
+    due: [{ currency: 'UGX', amountMinor: 100 }],
+    upcoming: [{ currency: 'UGX', amountMinor: 23 }],
+  };
+  for (const count of [1, 9]) {
+    const { rows, matches } = await search(world, 'business', { count });
+    expect([rows[0].totals, matches.totals]).toEqual([totals, totals]);
+  }
+});
+
 test('the source breakdown takes due entries of every mission in the currency, and says when it left others out', async () => {
   const world = await openWorld();
   await world.log(100, { source: 'Sales' });
@@ -129,16 +151,24 @@ test('the source breakdown takes due entries of every mission in the currency, a
   await world.log(200);
   await world.log(700, { occurredAt: START - DAY });
   await world.log(5000, { occurredAt: START + HOUR });
+  const since = async (from) => [
+    await world.tracker.incomeBySource(from, START + DAY),
+    incomeSince(world.state(), from)(from, START).leavesOutOtherCurrencies,
+  ];
 
-  expect(await world.tracker.incomeBySource('UGX', 'week', 1)).toMatchObject({
-    shares: [
+  expect(await since(START - HOUR)).toEqual([
+    [
       { source: 'Business', amountMinor: 200, percent: 67 },
       { source: 'Sales', amountMinor: 100, percent: 33 },
     ],
-    leavesOutOtherCurrencies: false,
-  });
-  expect(await world.tracker.incomeBySource('UGX', 'year', 1)).toMatchObject({
-    shares: [{ percent: 90 }, { percent: 10 }],
-    leavesOutOtherCurrencies: true,
-  });
+    false,
+  ]);
+  expect(await since(START - 50 * DAY)).toMatchObject([[{ percent: 90 }, { percent: 10 }], true]);
+});
+
+test('the amounts logged most often are offered as presets', async () => {
+  const world = await openWorld();
+  for (const amount of [3500, 1500, 3500, 9000, 1500, 3500]) await world.log(amount);
+  expect(await world.tracker.frequentAmounts('UGX')).toEqual([3500, 1500]);
+  expect(await world.tracker.frequentAmounts('USD')).toEqual([]);
 });

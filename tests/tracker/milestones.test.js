@@ -1,6 +1,7 @@
-import { DAY, HOUR } from '@/lib/domain/calendar';
-import { awaitsCelebration } from '@/lib/domain/milestones';
-import { dump } from '../support/sqlite';
+import { instantOfTotal } from '@/lib/domain/entries/ledger';
+import { awaitsCelebration } from '@/lib/domain/missions/milestones';
+import { DAY, HOUR, isoDate } from '@/lib/domain/time/calendar';
+import { dump, failOn } from '../support/sqlite';
 import { MISSION, openWorld, START } from '../support/world';
 
 const waiting = (world) =>
@@ -99,4 +100,81 @@ test('editing only a note moves neither the entry nor any milestone', async () =
 
   expect(dump(world.sql).entries).toMatchObject([{ note: 'logo job', occurredAt: START + 12_345 }]);
   expect(dump(world.sql).milestones).toEqual(before.milestones);
+});
+
+test('a label that the mission already has is refused, however it is spelt', async () => {
+  const world = await openWorld();
+  await world.tracker.addMilestone({ label: 'Rent', thresholdMinor: 5 });
+  for (const label of ['Rent', ' rent ', '25%', '25 %'])
+    await expect(world.tracker.addMilestone({ label, thresholdMinor: 7 })).rejects.toThrow('already has');
+});
+
+describe('a milestone shows the date of the entry that reached it', () => {
+  let world, first;
+  const dates = () =>
+    world
+      .state()
+      .milestones.filter(({ reachedAt }) => reachedAt !== null)
+      .map(({ thresholdMinor }) => isoDate(instantOfTotal(world.progress().ledger, thresholdMinor)));
+  const retarget = (targetMinor) => world.tracker.editMission({ ...MISSION, targetMinor });
+
+  beforeEach(async () => {
+    world = await openWorld();
+    first = await world.log(250_000);
+    await celebrate(world);
+    world.now += 2 * DAY;
+    await world.log(250_000);
+    await celebrate(world);
+    world.now += 3 * DAY;
+  });
+
+  test('after a mistyped target is corrected, with no second celebration', async () => {
+    await retarget(10_000_000);
+    await retarget(1_000_000);
+    expect([dates(), waiting(world)]).toEqual([['2027-03-01', '2027-03-03'], []]);
+  });
+
+  test('after the target is raised, or lowered until the mission is completed', async () => {
+    await retarget(2_000_000);
+    expect(dates()).toEqual(['2027-03-03']);
+    await retarget(500_000);
+    expect(waiting(world)).toEqual(['100%']);
+  });
+
+  test('after a mistyped entry is corrected', async () => {
+    await world.tracker.editEntry({ ...first, amountMinor: 25 });
+    await world.tracker.editEntry(first);
+    expect(dates()).toEqual(['2027-03-01', '2027-03-03']);
+  });
+
+  test('after an upcoming entry came due while the app was closed', async () => {
+    await world.log(250_000, { occurredAt: world.now + DAY });
+    world.now += 3 * DAY;
+    await world.relaunch();
+    expect([dates()[2], waiting(world)]).toEqual(['2027-03-07', ['75%']]);
+  });
+
+  test('after the clock is put back and catches up, with no second celebration', async () => {
+    world.now = START + 2 * DAY - HOUR;
+    await world.log(1);
+    await world.relaunch();
+    expect(dates()).toEqual(['2027-03-01']);
+    world.now += DAY;
+    await world.tracker.tick();
+    expect([dates(), waiting(world)]).toEqual([['2027-03-01', '2027-03-03'], []]);
+  });
+});
+
+test('a celebration shown on a full disk is over, and is stored with the next write', async () => {
+  const world = await openWorld();
+  await world.log(300_000);
+  const mend = failOn(world.sql, /COMMIT/, 'database or disk is full');
+  await celebrate(world);
+  expect(waiting(world)).toEqual([]);
+  await world.relaunch();
+  expect(waiting(world)).toEqual([]);
+
+  mend();
+  await world.tracker.tick();
+  expect(dump(world.sql).milestones[0].celebrated).toBe(1);
 });

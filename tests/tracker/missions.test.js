@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@/lib/domain/calendar';
+import { DAY, HOUR } from '@/lib/domain/time/calendar';
 import { dump } from '../support/sqlite';
 import { MISSION, openWorld, START } from '../support/world';
 
@@ -61,6 +61,12 @@ test('a change of currency keeps face values, rounds up, and leaves archived mis
     126, 251, 301, 376, 501,
   ]);
   expect(presets(world)).toEqual([1, 11]);
+});
+
+test('presets that are still the starting set become the new currency’s', async () => {
+  const world = await openWorld({ mission: DOLLARS });
+  await world.tracker.editMission(MISSION);
+  expect(presets(world)).toEqual([2000, 5000, 10_000, 20_000, 50_000, 100_000]);
 });
 
 test.each([

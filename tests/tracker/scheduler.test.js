@@ -1,9 +1,7 @@
-import { clearDeviceMemory } from '@/lib/device/memory';
 import { notifications } from '@/lib/device/notifications';
-import { allLedgers } from '@/lib/domain/books';
-import { DAY, HOUR, isoDate, MINUTE } from '@/lib/domain/calendar';
-import { writeReminders } from '@/lib/domain/reminderText';
-import { streakCounter } from '@/lib/domain/streak';
+import { streakAt } from '@/lib/domain/pace/streak';
+import { writeReminders } from '@/lib/domain/reminders/reminderText';
+import { DAY, HOUR, isoDate, MINUTE } from '@/lib/domain/time/calendar';
 import { createReminders } from '@/lib/tracker/reminders';
 import { progressOf } from '@/lib/tracker/state';
 import { seededRandom } from '../support/generate.mjs';
@@ -13,12 +11,8 @@ import { english, MISSION, openWorld, START } from '../support/world';
 
 jest.mock('expo-notifications', () => require('../support/notificationsStandIn'));
 jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 
 async function openWithReminders(mission) {
-  await clearDeviceMemory();
   const world = await openWorld({ mission });
   system.reset(() => world.now);
   world.reminders = createReminders(world.tracker, notifications, () => english);
@@ -36,7 +30,7 @@ const pending = (kind = '') =>
 const kampala = (time) => Date.parse(`2027-03-${time}:00+03:00`);
 
 function expectExactlyThePlan(world) {
-  const plan = writeReminders(world.state(), world.state().settings, world.now, english);
+  const plan = writeReminders(world.state(), world.now, english);
   expect(system.scheduled()).toMatchObject(plan.map(({ id, at, title, body }) => ({ id, at, title, body })));
 }
 
@@ -52,8 +46,40 @@ test('ten rapid saves overlapping a foreground leave exactly the last plan', asy
   await Promise.all(syncs);
 
   expectExactlyThePlan(world);
-  expect(system.scheduled()[0].title).toMatch('90,000');
+  expect(system.scheduled()[0].title).toMatch('100,000 to go');
   expect(dump(world.sql).settings[0].lastNotificationSchedule).toBe(START);
+});
+
+/** Starts a plan, and holds it at its first notification until the result is called. */
+async function holdPlan(world) {
+  const release = await new Promise((held) => {
+    system.beforeSchedule = () => new Promise((resolve) => held(resolve));
+    world.reminders.sync();
+  });
+  system.beforeSchedule = () => {};
+  return async (overlapping) => {
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    release();
+    await overlapping;
+    await new Promise((resolve) => setTimeout(resolve, 20));
+  };
+}
+
+test('a newer plan waits for the one under way, so stale text cannot overwrite it', async () => {
+  const world = await openWithReminders();
+  const finishBeside = await holdPlan(world);
+  await world.log(400_000);
+  await finishBeside(world.reminders.sync());
+  expectExactlyThePlan(world);
+});
+
+test('deleting all data waits for a plan under way, which leaves no reminder or setting behind', async () => {
+  const world = await openWithReminders();
+  const finishBeside = await holdPlan(world);
+  await world.tracker.clearRecords();
+  await finishBeside(world.reminders.clear());
+  await world.tracker.setToNow('lastNotificationSchedule');
+  expect([pending(), dump(world.sql).settings]).toEqual([[], []]);
 });
 
 test.each(['briefing', 'weekly', 'streak'])(
@@ -161,17 +187,14 @@ test.each([1, 2, 3])(
 
     function check({ id, at, title, body }) {
       const state = { ...world.state(), now: at };
-      const { pace } = progressOf(state);
+      const { pace, today } = progressOf(state);
       if (id.startsWith('briefing')) {
-        expect(title).toMatch(english.money(pace.requiredDailyMinor, 'UGX'));
-        expect(body).toMatch(
-          pace.status === 'Missed'
-            ? `missed, with ${pace.percent}%`
-            : `${pace.status} at ${pace.percent}%, with ${pace.remainingDays} day`,
-        );
+        const figure = today?.toGoMinor ?? pace.remainingMinor;
+        expect(title).toMatch(figure ? english.money(figure, 'UGX') : 'goal is met');
+        expect(body).toMatch(today ? `${pace.verdict} at ${pace.percent}%` : `missed, with ${pace.percent}%`);
       }
       if (id.startsWith('streak')) {
-        const streak = streakCounter(allLedgers(state))(at);
+        const streak = streakAt(state, at);
         expect(streak).toBeGreaterThan(0);
         expect(title).toBe(`${streak}-day streak at risk`);
         expect(dump(world.sql).entries.map(({ occurredAt }) => isoDate(occurredAt))).not.toContain(

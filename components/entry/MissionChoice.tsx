@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import { PickerButton } from '@/components/ui/Field';
+import { useFormat } from '@/hooks/useLocale';
+import { useNow, useTrackerState } from '@/hooks/useTracker';
+import { missionDates } from '@/lib/domain/missions/mission';
+import { isCurrent, type Mission } from '@/lib/domain/records/records';
+import { isolated } from '@/lib/domain/text/text';
+
+/** Names the mission that an entry counts toward, and offers the others in its currency. */
+export function MissionChoice({
+  mission,
+  onChoose,
+}: {
+  mission: Mission;
+  onChoose: (missionId: string) => void;
+}) {
+  const missions = useTrackerState((state) => state.missions);
+  const format = useFormat();
+  const now = useNow();
+  const [choosing, setChoosing] = useState(false);
+  const candidates = missions.filter(({ currency }) => currency === mission.currency).reverse();
+  if (candidates.length < 2) return null;
+
+  return (
+    <>
+      <PickerButton
+        testID="entry-mission"
+        label="Mission"
+        value={`Counts toward ${isolated(mission.name)}, ${missionDates(mission, format, now)}`}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <ChoiceSheet
+          title="Counts toward"
+          choices={candidates.map((candidate) => ({
+            value: candidate.id,
+            label: isolated(candidate.name),
+            hint: `${missionDates(candidate, format, now)}${isCurrent(candidate) ? ' · Current' : ''}`,
+          }))}
+          chosen={mission.id}
+          onChoose={onChoose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

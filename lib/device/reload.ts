@@ -1,0 +1,2 @@
+// Only a browser can reload the app.
+export {};
