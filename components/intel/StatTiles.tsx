@@ -83,6 +83,6 @@ export function StatTiles() {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  tile: { flexGrow: 1, flexBasis: '45%', justifyContent: 'space-between', padding: space.lg, gap: space.xs },
+  tile: { flexGrow: 1, flexBasis: '45%', padding: space.lg, gap: space.xs },
   wide: { flexBasis: '100%' },
 });

@@ -67,28 +67,57 @@ export function backupOf({ now, mission = {}, entries = [], presets = [5000, 500
   };
 }
 
-/** A rider's history: about 15 entries a day up to `now`, two in three with a note, at 60% of the target. */
-export function generatedBackup({ count, seed, now, settings }) {
+/**
+ * A rider's history up to `now`: about 15 entries a day, or fewer so that each of the `missions` has a week.
+ * Two entries in three have a note, and the current mission is at 60% of its target.
+ */
+export function generatedBackup({ count, seed, now, settings, missions = 1, milestones = 0 }) {
   const random = seededRandom(seed);
   const pick = (list) => list[Math.floor(random() * list.length)];
-  const span = Math.ceil(count / 15) * DAY;
-  const entries = Array.from({ length: count }, () => ({
+  const span = Math.max(Math.ceil(count / 15), missions > 1 ? 7 * missions : 0) * DAY;
+  const length = Math.ceil(span / missions);
+  const entries = Array.from({ length: count }, (_, index) => ({
     id: 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => pick('0123456789abcdef')),
-    at: now - Math.ceil(random() * span),
+    at: now - Math.ceil(((count - index - random()) * span) / count),
     amountMinor: 500 * Math.ceil(random() * 60),
     source: pick(SOURCES),
     note: pick([null, pick(JOBS), `${pick(JOBS)} ${Math.ceil(random() * 999)}, ${pick(DETAILS)}`]),
-  })).sort((a, b) => a.at - b.at);
-  const earned = entries.reduce((total, entry) => total + entry.amountMinor, 0);
-  return backupOf({
+  }));
+  const missionsAgo = ({ at }) => Math.floor((now - at - 1) / length);
+  const earned = entries
+    .filter((entry) => missionsAgo(entry) === 0)
+    .reduce((total, entry) => total + entry.amountMinor, 0);
+  const backup = backupOf({
     now,
     settings,
-    entries,
-    mission: {
-      targetMinor: Math.ceil(earned / 60_000) * 100_000,
-      startAt: now - span,
-      deadlineAt: now + span,
-    },
+    entries: entries.map((entry) =>
+      missionsAgo(entry) ? { ...entry, missionId: `past-${missionsAgo(entry)}` } : entry,
+    ),
+    mission: { targetMinor: Math.ceil(earned / 600) * 1000, startAt: now - length, deadlineAt: now + span },
     presets: [2000, 5000, 10000, 20000, 50000, 100000],
   });
+
+  const [current] = backup.missions;
+  for (let ago = 1; ago < missions; ago++) {
+    const [startAt, deadlineAt] = [iso(now - (ago + 1) * length), iso(now - ago * length)];
+    backup.missions.unshift({
+      ...current,
+      id: `past-${ago}`,
+      status: 'archived',
+      startAt,
+      deadlineAt,
+      createdAt: startAt,
+      updatedAt: deadlineAt,
+    });
+  }
+  backup.milestones = Array.from({ length: milestones }, (_, index) => ({
+    id: `milestone-${index}`,
+    missionId: current.id,
+    label: `Step ${index}`,
+    kind: 'custom',
+    thresholdMinor: Math.ceil((random() * earned) / 2),
+    reachedAt: iso(now),
+    celebrated: true,
+  }));
+  return backup;
 }
