@@ -1,4 +1,5 @@
-// Comes first, so that the database opens while the router and screens are still loading.
+// These come first, so that the database and fonts load while the router and screens still are.
 import './lib/tracker/earlyLaunch';
+import './components/shell/fonts';
 import './lib/device/reload';
-import 'expo-router/entry';
+import './components/shell/startRouter';

@@ -11,20 +11,27 @@ export const failureOf = (activity: string, fallback: string) => (error: unknown
 
 export const reportFailure = failureOf('Saving', 'Could not save. Nothing was changed, so try again.');
 
-/** Runs a command for a control: one run at a time, and a failure is always shown. */
-export function useAction() {
-  const [busy, setBusy] = useState(false);
-  // A second tap can land before `busy` has rendered.
-  const running = useRef(false);
+type Run = (work: () => Promise<unknown>, onFailure?: (error: unknown) => void) => Promise<void>;
 
-  async function run(work: () => Promise<unknown>, onFailure: (error: unknown) => void = reportFailure) {
+/** Runs a command for a control: one run at a time, and a failure is always shown. */
+export function useAction(): Run {
+  const running = useRef(false);
+  return async (work, onFailure = reportFailure) => {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
     await work().catch(onFailure);
     running.current = false;
-    setBusy(false);
-  }
+  };
+}
 
+/** For a command that may take long enough for its control to show it. */
+export function useSlowAction() {
+  const runAction = useAction();
+  const [busy, setBusy] = useState(false);
+  const run: Run = (work, onFailure) =>
+    runAction(() => {
+      setBusy(true);
+      return work().finally(() => setBusy(false));
+    }, onFailure);
   return { busy, run };
 }

@@ -11,7 +11,7 @@ import { useDiscardGuard } from './useDiscardGuard';
 export function useForm<Values extends object>(initial: Values, { guarded = true } = {}) {
   const [changes, setChanges] = useState<Partial<Values>>({});
   const [problems, setProblems] = useState<Problems>({});
-  const { run } = useAction();
+  const run = useAction();
   const values = { ...initial, ...changes };
   const allowLeaving = useDiscardGuard(guarded && !dequal(values, initial));
 

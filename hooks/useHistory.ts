@@ -20,18 +20,17 @@ export function useHistory(query: string, source: Source | null) {
   const [scrolled, setScrolled] = useState({ search, count: 0 });
   const count = Math.max(screenful, scrolled.search === search ? scrolled.count : 0);
 
-  const { answer: history, error } = useQuery(
+  const { answer, error } = useQuery(
     'Reading History',
     version && `${version} ${signature} ${count} ${search}`,
-    () => {
+    async () => {
       const currencies = tracker.store.getState().missions.map(({ currency }) => currency);
-      return tracker.history({ terms: searchTerms(query, currencies, format), source }, count);
+      const history = await tracker.history({ terms: searchTerms(query, currencies, format), source }, count);
+      const further = { search, count: count + LATER_PAGES };
+      // Part of the answer, so that a keystroke redraws no list until its own rows arrive.
+      return { history, loadMore: () => history.hasMore && setScrolled(further) };
     },
   );
 
-  function loadMore() {
-    if (history?.entries.length === count) setScrolled({ search, count: count + LATER_PAGES });
-  }
-
-  return { history, error, loadMore };
+  return { page: answer, error };
 }

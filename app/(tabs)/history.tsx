@@ -16,7 +16,7 @@ import { explainFailure } from '@/lib/tracker/failures';
 export default function HistoryScreen() {
   const [query, setQuery] = useState('');
   const [source, setSource] = useState<Source | null>(null);
-  const { history, error, loadMore } = useHistory(query, source);
+  const { page, error } = useHistory(query, source);
   const { top, aboveBar } = useTabInsets();
 
   return (
@@ -27,12 +27,12 @@ export default function HistoryScreen() {
           <AddButton />
         </View>
         <HistorySearch query={query} source={source} onQuery={setQuery} onSource={setSource} />
-        {history && isFiltering(history.filter) && <MatchSummary history={history} />}
+        {page && isFiltering(page.history.filter) && <MatchSummary history={page.history} />}
         {error !== undefined && (
           <Problem>{explainFailure(error, 'History could not be read. Open it again to retry.')}</Problem>
         )}
       </View>
-      {history && <HistoryList history={history} onNearEnd={loadMore} bottomRoom={aboveBar} />}
+      {page && <HistoryList history={page.history} onNearEnd={page.loadMore} bottomRoom={aboveBar} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Problem } from '@/components/ui/Field';
 import { goToTab } from '@/components/ui/navigation';
 import { Page, PageTitle } from '@/components/ui/Page';
 import { showToast } from '@/components/ui/Toast';
-import { useAction } from '@/hooks/useAction';
+import { useSlowAction } from '@/hooks/useAction';
 import { useTypingFormat } from '@/hooks/useLocale';
 import { useQuery } from '@/hooks/useQuery';
 import { useTracker } from '@/hooks/useTracker';
@@ -20,7 +20,7 @@ import { ImportSummary } from './ImportSummary';
 export function ImportPreview({ table }: { table: CsvTable }) {
   const tracker = useTracker();
   const format = useTypingFormat();
-  const { busy, run } = useAction();
+  const { busy, run } = useSlowAction();
   const [choices, setChoices] = useState<ImportChoices>({});
   const { answer, error } = useQuery('Previewing an import', JSON.stringify(choices), async () => ({
     choices,

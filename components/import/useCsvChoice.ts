@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
-import { failureOf, useAction } from '@/hooks/useAction';
+import { failureOf, useSlowAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useTracker';
 import type { CsvTable } from '@/lib/domain/files/csvTable';
 
@@ -9,7 +9,7 @@ export const useChosenCsv = create<CsvTable | null>(() => null);
 
 export function useCsvChoice() {
   const { dataFiles } = useServices();
-  const { busy, run } = useAction();
+  const { busy, run } = useSlowAction();
 
   async function chooseAndPreview() {
     const table = await dataFiles.chooseCsv();

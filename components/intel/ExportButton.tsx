@@ -1,13 +1,13 @@
 import Share from 'lucide-react-native/icons/share';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/Toast';
-import { useAction } from '@/hooks/useAction';
+import { useSlowAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useTracker';
 import { noteError } from '@/lib/tracker/errorLog';
 
 export function ExportButton() {
   const { dataFiles } = useServices();
-  const { busy, run } = useAction();
+  const { busy, run } = useSlowAction();
   const exportCsv = () =>
     run(dataFiles.exportCsv, (error) => {
       noteError('Exporting', error);

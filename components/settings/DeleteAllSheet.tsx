@@ -5,14 +5,14 @@ import { TextField } from '@/components/ui/Field';
 import { goBack } from '@/components/ui/navigation';
 import { ScreenSheet, sheetStyles } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
+import { useSlowAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useTracker';
 
 const WORD = 'DELETE';
 
 export function DeleteAllSheet() {
   const { dataFiles } = useServices();
-  const { busy, run } = useAction();
+  const { busy, run } = useSlowAction();
   const [typed, setTyped] = useState('');
 
   return (

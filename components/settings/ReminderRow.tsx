@@ -69,7 +69,7 @@ interface ReminderRowProps {
 export function ReminderRow({ kind, children, ...row }: ReminderRowProps) {
   const { reminders, tracker } = useServices();
   const on = useTrackerState((state) => state.settings[REMINDER_SWITCHES[kind]]);
-  const { run } = useAction();
+  const run = useAction();
 
   const turn = (wanted: boolean) =>
     run(async () => {

@@ -40,7 +40,7 @@ export function ReminderSettings() {
   const amountsShown = useTrackerState((state) => state.settings.reminderAmountsShown);
   const format = useFormat();
   const warningTime = useTrackerState(({ now }) => format.time(atWallTime(dayOf(now), STREAK_WARNING_TIME)));
-  const { run } = useAction();
+  const run = useAction();
 
   const sendTest = () =>
     run(

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import { ask } from '@/components/ui/Dialog';
-import { failureOf, useAction } from '@/hooks/useAction';
+import { failureOf, useSlowAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useTracker';
 import { saveToFolder } from '@/lib/device/files';
 import type { Destination } from '@/lib/tracker/dataFiles';
@@ -24,6 +24,6 @@ export async function withDestination(
 
 export function useBackup() {
   const { dataFiles } = useServices();
-  const { busy, run } = useAction();
+  const { busy, run } = useSlowAction();
   return { busy, saveBackup: () => run(() => withDestination(dataFiles.saveBackup), backupFailure) };
 }

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { ask } from '@/components/ui/Dialog';
 import { showToast } from '@/components/ui/Toast';
-import { failureOf, useAction } from '@/hooks/useAction';
+import { failureOf, useSlowAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useTracker';
 import { contentsText, restoreLosses } from '@/lib/domain/files/restoreLosses';
@@ -11,7 +11,7 @@ import { withDestination } from './useBackup';
 export function useRestore() {
   const { tracker, reminders, dataFiles } = useServices();
   const format = useFormat();
-  const { busy, run } = useAction();
+  const { busy, run } = useSlowAction();
 
   async function chooseAndRestore() {
     const backup = await dataFiles.chooseBackup();

@@ -10,7 +10,7 @@ import { recentErrors } from '@/lib/tracker/errorLog';
 export function ErrorLog() {
   const { answer: errors } = useQuery('Reading the error log', '', recentErrors);
   const { format } = useLocale();
-  const { run } = useAction();
+  const run = useAction();
   if (!errors) return null;
   if (errors.length === 0) return <Text color="muted">Nothing has gone wrong.</Text>;
 

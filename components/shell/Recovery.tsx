@@ -4,7 +4,7 @@ import { backupFailure, withDestination } from '@/components/settings/useBackup'
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { failureOf, useAction } from '@/hooks/useAction';
+import { failureOf, useSlowAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { contentsText } from '@/lib/domain/files/restoreLosses';
 import { counted } from '@/lib/domain/text/text';
@@ -22,7 +22,7 @@ function readableText({ records, standIns }: Awaited<ReturnType<typeof readDamag
 
 export function Recovery({ recordsLost, relaunch }: { recordsLost: boolean; relaunch: () => void }) {
   const { answer: readable, error } = useQuery('Reading a damaged database', '', readDamagedDatabase);
-  const { busy, run } = useAction();
+  const { busy, run } = useSlowAction();
   const finding = readable
     ? readableText(readable)
     : error

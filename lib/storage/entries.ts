@@ -3,6 +3,7 @@ import { createLedger, type Ledger } from '@/lib/domain/entries/ledger';
 import type { RecentNote } from '@/lib/domain/entries/noteSuggestions';
 import type { EntryFilter } from '@/lib/domain/entries/search';
 import type { SourceTotal } from '@/lib/domain/pace/statistics';
+import { groupedBy } from '@/lib/domain/records/groupedBy';
 import type { Entry, Instant } from '@/lib/domain/records/records';
 import { searchTextOf } from './searchText';
 import { type Sql, type SqlValue, table } from './sql';
@@ -45,13 +46,13 @@ function whereClause({ terms = [], source, olderThan, since }: Selection): [stri
     );
   }
   for (const { word, amounts } of terms) {
-    demand(
-      ['instr(searchText, ?)', ...amounts.map(() => `amountMinor BETWEEN ? AND ? AND ${IN_CURRENCY}`)].join(
-        ' OR ',
-      ),
-      word,
-      ...amounts.flatMap(({ fromMinor, toMinor, currency }) => [fromMinor, toMinor, currency]),
-    );
+    const ways = ['instr(searchText, ?)'];
+    const values: SqlValue[] = [word];
+    for (const [currency, ranges] of groupedBy(amounts, (range) => range.currency)) {
+      ways.push(`(${ranges.map(() => 'amountMinor BETWEEN ? AND ?').join(' OR ')}) AND ${IN_CURRENCY}`);
+      values.push(...ranges.flatMap(({ fromMinor, toMinor }) => [fromMinor, toMinor]), currency);
+    }
+    demand(ways.join(' OR '), ...values);
   }
   return [`WHERE ${conditions.join(' AND ')}`, params];
 }
@@ -85,8 +86,8 @@ export function entryRepository(sql: Sql) {
     totals(selection: Selection, now: Instant) {
       const [where, params] = whereClause(selection);
       return sql.getAllAsync<DatedAmount & { count: number }>(
-        `SELECT missionId, occurredAt, count(*) AS count, sum(amountMinor) AS amountMinor FROM entries ${where}
-         GROUP BY +missionId, occurredAt > ?`,
+        `SELECT missionId, occurredAt, count(*) AS count, sum(amountMinor) AS amountMinor
+         FROM entries INDEXED BY entriesByTime ${where} GROUP BY +missionId, occurredAt > ?`,
         [...params, now],
       );
     },

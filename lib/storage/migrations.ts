@@ -86,5 +86,10 @@ export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[] = [
     await mendText(sql, 'milestones', 'label');
     await mendText(sql, 'entries', 'note');
     await rebuildSearchText(sql);
+    // A search reads this index alone until it finds a match.
+    await sql.execAsync(`
+      DROP INDEX entriesByTime;
+      CREATE INDEX entriesByTime ON entries (occurredAt, position, amountMinor, searchText);
+    `);
   },
 ];

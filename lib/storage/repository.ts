@@ -45,6 +45,10 @@ export function createRepository(sql: Sql) {
     milestones: {
       list: () => milestones.select('ORDER BY rowid'),
       ofMission: (missionId: string) => milestones.select('WHERE missionId = ? ORDER BY rowid', [missionId]),
+      ofCurrentMission: () =>
+        milestones.select(
+          "WHERE missionId = (SELECT id FROM missions WHERE status <> 'archived') ORDER BY rowid",
+        ),
       save: milestones.save,
       remove: milestones.remove,
     },

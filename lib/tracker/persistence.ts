@@ -11,15 +11,21 @@ export async function loadState(
   now: Instant,
   firstWeekday: number,
 ): Promise<TrackerState> {
-  const missions = await repository.missions.list();
-  const mission = currentMission({ missions });
+  const [missions, ledgers, milestones, presets, settings, lastEntry] = await Promise.all([
+    repository.missions.list(),
+    repository.entries.ledgers(),
+    repository.milestones.ofCurrentMission(),
+    repository.presets.list(),
+    repository.settings.read(),
+    repository.entries.last(),
+  ]);
   return {
     missions,
-    ledgers: await repository.entries.ledgers(),
-    milestones: mission ? await repository.milestones.ofMission(mission.id) : [],
-    presets: await repository.presets.list(),
-    settings: (await repository.settings.read()) ?? defaultSettings(firstWeekday),
-    lastEntry: await repository.entries.last(),
+    ledgers,
+    milestones,
+    presets,
+    settings: settings ?? defaultSettings(firstWeekday),
+    lastEntry,
     now,
     revision: 0,
   };

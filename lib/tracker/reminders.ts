@@ -47,6 +47,7 @@ export function createReminders(tracker: Tracker, notifier: Notifier, currentFor
   return {
     store,
     blocked: permission.blocked,
+    doubtPermission: permission.doubt,
     sync,
 
     /** For reminders that a restore has turned on. Resolves to false if they have to go off. */

@@ -49,6 +49,7 @@ export async function openServices(sql: Sql) {
 
   function resume(): void {
     refreshLocale();
+    reminders.doubtPermission();
     tracker.tick().then(followUp);
   }
 

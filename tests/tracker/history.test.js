@@ -172,3 +172,18 @@ test('the amounts logged most often are offered as presets', async () => {
   expect(await world.tracker.frequentAmounts('UGX')).toEqual([3500, 1500]);
   expect(await world.tracker.frequentAmounts('USD')).toEqual([]);
 });
+
+test('a search walks the index that holds the searched text, and sorts nothing', async () => {
+  const world = await openWorld();
+  const { raw } = world.sql;
+  const statements = [];
+  world.sql.beforeStatement = (source) => statements.push(source);
+  await search(world, 'logo');
+
+  const rows = statements.find((source) => source.includes('searchText'));
+  const plan = raw.prepare(`EXPLAIN QUERY PLAN ${rows}`).all('logo', 50);
+  expect(plan.map(({ detail }) => detail).filter((detail) => /entries|ORDER/.test(detail))).toEqual([
+    'SCAN entries USING INDEX entriesByTime',
+  ]);
+  expect(raw.pragma('index_info(entriesByTime)').map(({ name }) => name)).toContain('searchText');
+});
