@@ -11,7 +11,7 @@ import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
 import { useNow } from '@/hooks/useTracker';
 import { timingRemark } from '@/lib/domain/entries/entry';
 import { NO_AMOUNT } from '@/lib/domain/money/amountEditing';
-import { isCurrent, SOURCES } from '@/lib/domain/records/records';
+import { SOURCES } from '@/lib/domain/records/records';
 import { dayEarlier, dayOf } from '@/lib/domain/time/calendar';
 import { EntryActions } from './EntryActions';
 import { EntryMessage } from './EntryMessage';
@@ -38,6 +38,7 @@ export function EntrySheet(props: EntryFormProps) {
   const { height, fontScale } = useWindowDimensions();
   const compact = height / fontScale < ROOMY_HEIGHT;
   const keypadPinned = height / fontScale >= PINNED_KEYPAD_HEIGHT;
+  const offersMissions = form.missionChoices.length > 1;
 
   const amountInput = useRef<AmountInputHandle>(null);
   const { writingNote, showKeypad, hideKeypad } = useKeypadTurn(amountInput);
@@ -108,9 +109,6 @@ export function EntrySheet(props: EntryFormProps) {
           onSubmitEditing={form.save}
         />
         {!fieldsScroll && message}
-        {(edited || values.missionId !== undefined || !isCurrent(mission)) && (
-          <MissionChoice mission={mission} onChoose={(missionId) => change({ missionId })} />
-        )}
         <PresetChips
           currency={currency}
           compact={compact}
@@ -137,9 +135,18 @@ export function EntrySheet(props: EntryFormProps) {
             />
           </View>
         </View>
+        {offersMissions && (
+          <MissionChoice
+            mission={mission}
+            candidates={form.missionChoices}
+            onChoose={(missionId) => change({ missionId })}
+          />
+        )}
         <NoteInput
           note={values.note}
           source={values.source}
+          // The mission takes their row until the keypad gives way, so the sheet holds still and fits.
+          offersChips={writingNote || !offersMissions}
           onChange={(note) => change({ note })}
           onFocus={hideKeypad}
         />

@@ -2,25 +2,22 @@ import { useState } from 'react';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { PickerButton } from '@/components/ui/Field';
 import { useFormat } from '@/hooks/useLocale';
-import { useNow, useTrackerState } from '@/hooks/useTracker';
+import { useNow } from '@/hooks/useTracker';
 import { missionDates } from '@/lib/domain/missions/mission';
 import { isCurrent, type Mission } from '@/lib/domain/records/records';
 import { isolated } from '@/lib/domain/text/text';
 
-/** Names the mission that an entry counts toward, and offers the others in its currency. */
-export function MissionChoice({
-  mission,
-  onChoose,
-}: {
+interface MissionChoiceProps {
   mission: Mission;
+  candidates: Mission[];
   onChoose: (missionId: string) => void;
-}) {
-  const missions = useTrackerState((state) => state.missions);
+}
+
+/** Names the mission that an entry counts toward, and offers the others in its currency. */
+export function MissionChoice({ mission, candidates, onChoose }: MissionChoiceProps) {
   const format = useFormat();
   const now = useNow();
   const [choosing, setChoosing] = useState(false);
-  const candidates = missions.filter(({ currency }) => currency === mission.currency).reverse();
-  if (candidates.length < 2) return null;
 
   return (
     <>

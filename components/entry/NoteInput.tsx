@@ -18,11 +18,12 @@ const TALLEST = 108;
 interface NoteInputProps {
   note: string;
   source: Source;
+  offersChips: boolean;
   onChange: (note: string) => void;
   onFocus: () => void;
 }
 
-export function NoteInput({ note, source, onChange, onFocus }: NoteInputProps) {
+export function NoteInput({ note, source, offersChips, onChange, onFocus }: NoteInputProps) {
   const tracker = useTracker();
   const { answer: recent = [] } = useQuery('Reading recent notes', '', tracker.recentNotes);
   const suggestions = suggestNotes(recent, source, note);
@@ -54,7 +55,7 @@ export function NoteInput({ note, source, onChange, onFocus }: NoteInputProps) {
         )}
       </View>
       {/* The strip keeps its room when nothing matches, so that the note holds still. */}
-      {recent.length > 0 && (
+      {offersChips && recent.length > 0 && (
         <ChipStrip>
           {chipLabels(suggestions).map((label, index) => (
             <Chip

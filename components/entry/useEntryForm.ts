@@ -81,6 +81,7 @@ export function useEntryForm(props: EntryFormProps) {
   const when = values.when ?? edited?.occurredAt ?? now;
   const missionId = values.missionId ?? edited?.missionId;
   const mission = missionId ? missionOf(missions, { missionId }) : missionForDate(missions, when);
+  const namesMission = missionId !== undefined || !isCurrent(mission);
 
   function store() {
     const { id, source, note } = values;
@@ -113,6 +114,8 @@ export function useEntryForm(props: EntryFormProps) {
     amount,
     when,
     mission,
+    /** Newest first. There are none while a new entry simply goes to the current mission. */
+    missionChoices: missions.filter((other) => namesMission && other.currency === currency).reverse(),
     savedLast,
     problem: amount.problem ?? firstProblem(problems) ?? dateProblem(when),
     change,

@@ -30,6 +30,8 @@ export function MissionHeader() {
         role="heading"
         variant={name.length > LONGEST_LARGE_NAME ? 'section' : 'title'}
         maxFontSizeMultiplier={1.4}
+        // In large text a long name would otherwise push required daily off the screen.
+        numberOfLines={3}
         style={styles.name}
       >
         {isolated(name)}

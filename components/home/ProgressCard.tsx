@@ -48,11 +48,7 @@ export function ProgressCard() {
                 color="amber"
               >{`${money(upcomingMinor)} upcoming`}</Figure>
             )}
-            {pace.earnedMinor === 0 && (
-              <Text variant="control" color="green">
-                Log your first income
-              </Text>
-            )}
+            {pace.earnedMinor === 0 && <Text variant="meta">Log your first income</Text>}
           </View>
           <View>
             <Figure testID="countdown" size={20}>

@@ -13,9 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { IconButton } from './Button';
+import { FittedLine } from './FittedLine';
 import { Rise } from './motion';
 import { goBack } from './navigation';
-import { Text } from './Text';
 
 const TALL_SCREEN = 820;
 
@@ -31,9 +31,9 @@ export function PageTitle({ children, back }: { children: string; back?: boolean
   return (
     <View style={styles.titleRow}>
       {back && <IconButton testID="back" label="Back" glyph={ChevronLeft} onPress={goBack} />}
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <FittedLine role="heading" variant="title" maxFontSizeMultiplier={1.4}>
         {children}
-      </Text>
+      </FittedLine>
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { corner, space, TOUCH_TARGET } from '@/constants/layout';
+import { FittedLine } from './FittedLine';
 import { Glide } from './motion';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface SegmentsProps<Value> {
@@ -38,9 +38,9 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
           onPress={() => onChange(option.value)}
           style={styles.segment}
         >
-          <Text variant="control" color={option.value === value ? 'text' : 'muted'}>
+          <FittedLine variant="control" color={option.value === value ? 'text' : 'muted'}>
             {option.label}
-          </Text>
+          </FittedLine>
         </Touchable>
       ))}
     </View>
@@ -57,5 +57,11 @@ const styles = StyleSheet.create({
     borderRadius: corner.card - space.xs,
     backgroundColor: colors.track,
   },
-  segment: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  segment: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
 });

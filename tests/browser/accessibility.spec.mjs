@@ -90,7 +90,7 @@ for (const [width, height, largeText] of [
     await walk(app, async (name, landmark) => {
       await fadesOver(page);
       if (largeText) await page.evaluate(doubleTextSize);
-      await landmark.scrollIntoViewIfNeeded();
+      await landmark.evaluate((element) => element.scrollIntoView({ block: 'center' }));
       await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
       await expect.soft(landmark, name).toBeInViewport({ ratio: 0.99 });
       expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);

@@ -9,9 +9,9 @@ import { sourceShares, statisticsOf } from '@/lib/domain/pace/statistics';
 import { streakAt } from '@/lib/domain/pace/streak';
 import { workingsOf } from '@/lib/domain/pace/workings';
 import { SOURCES } from '@/lib/domain/records/records';
-import { DAY, isoDate, MINUTE, periodAround, startOfDay } from '@/lib/domain/time/calendar';
+import { DAY, dayOf, isoDate, MINUTE, periodAround, startOfDay } from '@/lib/domain/time/calendar';
 import cases from '../fixtures/figures.json';
-import { booksOf, START } from '../support/world';
+import { booksOf, english, START } from '../support/world';
 
 const dateOf = (day) => isoDate(startOfDay(day));
 
@@ -145,4 +145,13 @@ test('the workings give each figure’s own sum', () => {
     'The 880000 to go when today began is shared among the 3 working days left: Rest day',
   );
   expect(sums(START + 10 * DAY)).toEqual(['120000 earned of 1000000: Missed']);
+});
+
+test.each([
+  [0, 0, 'Mar 1'],
+  [0, 6, 'Mar 1 – Mar 7'],
+  [-365, -365, 'Mar 1, 2026'],
+  [-60, 0, 'Dec 31, 2026 – Mar 1, 2027'],
+])('the days from %i to %i read "%s"', (from, to, text) => {
+  expect(english.span(dayOf(START) + from, dayOf(START) + to, START)).toBe(text);
 });

@@ -50,6 +50,14 @@ test('suggestions put the chosen source first, and narrow while typing', () => {
   expect(suggestNotes(recent, 'Freelance', 'Café run')).toEqual([]);
 });
 
+test('a note that begins with what is typed is offered before one that only contains it', () => {
+  const recent = [
+    { note: 'Repair', source: 'Sales' },
+    { note: 'Airport run', source: 'Other' },
+  ];
+  expect(suggestNotes(recent, 'Sales', 'air')).toEqual(['Airport run', 'Repair']);
+});
+
 const split = (text, query) => splitByMatches(text, searchTerms(query, ['USD'], english));
 
 test.each([

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@/lib/domain/records/limits';
 import type { Source } from '@/lib/domain/records/records';
-import { matcherFor } from '@/lib/domain/text/fold';
+import { fold, matcherFor } from '@/lib/domain/text/fold';
 import { commonLength, tidy } from '@/lib/domain/text/text';
 import { noteLength } from './entry';
 
@@ -13,13 +13,17 @@ const MOST_SUGGESTIONS = 6;
 /** A chip cuts its label at about twice this. */
 const SURELY_SHOWN = 14;
 
-/** Recent notes that fit what is typed so far, those of the chosen source first. */
+/** Recent notes that fit what is typed so far: those that begin with it first, then those of the chosen source. */
 export function suggestNotes(newestFirst: readonly RecentNote[], source: Source, typed: string): string[] {
   if (noteLength(typed) > MAX_NOTE_LENGTH) return [];
   const written = tidy(typed);
   const matches = matcherFor(written);
   const fitting = newestFirst.filter(({ note }) => note !== written && matches(note));
-  const ordered = [...fitting.filter((recent) => recent.source === source), ...fitting];
+  const bySource = [...fitting.filter((recent) => recent.source === source), ...fitting];
+  const ordered = [
+    ...bySource.filter(({ note }) => written && fold(note).startsWith(fold(written))),
+    ...bySource,
+  ];
   return [...new Set(ordered.map(({ note }) => note))].slice(0, MOST_SUGGESTIONS);
 }
 

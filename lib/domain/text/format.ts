@@ -108,7 +108,8 @@ export function createFormat(
     span(first: Day, last: Day, now: Instant): string {
       const [from, to] = [noonOf(first), noonOf(last)];
       const oneYear = yearOf(from) === yearOf(to);
-      return `${written(oneYear ? 'short' : 'full', from)} – ${written(oneYear && yearOf(to) === yearOf(now) ? 'short' : 'full', to)}`;
+      const end = written(oneYear && yearOf(to) === yearOf(now) ? 'short' : 'full', to);
+      return first === last ? end : `${written(oneYear ? 'short' : 'full', from)} – ${end}`;
     },
   };
 }
