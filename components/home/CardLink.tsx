@@ -28,5 +28,5 @@ export function CardLink({ label, amount, ...props }: CardLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: TOUCH_TARGET + 1, gap: space.xs, paddingVertical: 6, paddingRight: space.md },
+  link: { minHeight: TOUCH_TARGET + 1, gap: space.xs, paddingVertical: space.xs, paddingRight: space.md },
 });

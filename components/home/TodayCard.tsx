@@ -56,17 +56,19 @@ export function TodayCard({ today }: { today: Today }) {
             />
           </View>
         )}
-        <Text variant="meta" color="muted">
-          <Text testID="today" variant="meta">
+        <View style={styles.soFar}>
+          <Figure testID="today" variant="meta">
             {money(soFarMinor)}
+          </Figure>
+          <Text variant="meta" color="muted">
+            {resting ? ' so far' : ' so far of '}
           </Text>
-          {resting ? ' so far' : ' so far of '}
           {!resting && (
-            <Text testID="today-goal" variant="meta">
+            <Figure testID="today-goal" variant="meta">
               {money(goalMinor)}
-            </Text>
+            </Figure>
           )}
-        </Text>
+        </View>
       </Explained>
       <LastEntry />
     </Card>
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.xs,
   },
+  soFar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   done: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   track: { height: 6, borderRadius: corner.pill, backgroundColor: colors.ringTrack },
   bar: { height: '100%', borderRadius: corner.pill, backgroundColor: colors.green },
