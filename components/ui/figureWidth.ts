@@ -1,8 +1,8 @@
-import { DIRECTION_MARKS, toAsciiDigits } from '@/lib/domain/text/text';
+import { plainText } from '@/lib/domain/text/text';
 
 /** A generous guess at a figure's width in Inter ExtraBold, for layouts that must be chosen before it is drawn. */
 export const widthInEms = (text: string) =>
-  [...toAsciiDigits(text).replace(DIRECTION_MARKS, '')].reduce(
+  [...plainText(text)].reduce(
     (width, glyph) => width + (/[\s.,'’]/.test(glyph) ? 0.3 : /[\da-ln-z]/.test(glyph) ? 0.68 : 0.9),
     0,
   );

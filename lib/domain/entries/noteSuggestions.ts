@@ -20,10 +20,8 @@ export function suggestNotes(newestFirst: readonly RecentNote[], source: Source,
   const matches = matcherFor(written);
   const fitting = newestFirst.filter(({ note }) => note !== written && matches(note));
   const bySource = [...fitting.filter((recent) => recent.source === source), ...fitting];
-  const ordered = [
-    ...bySource.filter(({ note }) => written && fold(note).startsWith(fold(written))),
-    ...bySource,
-  ];
+  const opening = fold(written);
+  const ordered = [...bySource.filter(({ note }) => opening && fold(note).startsWith(opening)), ...bySource];
   return [...new Set(ordered.map(({ note }) => note))].slice(0, MOST_SUGGESTIONS);
 }
 

@@ -1,5 +1,5 @@
 import type { Instant } from '@/lib/domain/records/records';
-import { DIRECTION_MARKS, toAsciiDigits } from '@/lib/domain/text/text';
+import { plainText } from '@/lib/domain/text/text';
 import { atWallTime, DAY } from '@/lib/domain/time/calendar';
 
 export type DateOrder = 'day-first' | 'month-first';
@@ -13,7 +13,7 @@ const TIME =
 const DATE =
   /^(\d+|[a-z]+)(?:st|nd|rd|th)?[-/.,\s]+(\d+|[a-z]+)(?:st|nd|rd|th)?[-/.,\s]+(\d{4}|\d\d?)(?!\d)\.?(.*)$/;
 
-const standardise = (text: string) => toAsciiDigits(text).replace(DIRECTION_MARKS, '').trim().toLowerCase();
+const standardise = (text: string) => plainText(text).trim().toLowerCase();
 const monthOf = (part: string) =>
   Number(part) || MONTHS.findIndex((name) => part.length > 2 && name.startsWith(part)) + 1;
 

@@ -1,7 +1,7 @@
 import { MAX_AMOUNT_MINOR } from '@/lib/domain/records/limits';
 import { remembered } from '@/lib/domain/records/remembered';
 import type { Format } from '@/lib/domain/text/format';
-import { DIRECTION_MARKS, toAsciiDigits } from '@/lib/domain/text/text';
+import { plainText, toAsciiDigits } from '@/lib/domain/text/text';
 import { currencyOf, minorPerUnit } from './currencies';
 
 type Cause = 'empty' | 'malformed' | 'ambiguous' | 'decimals' | 'not-positive' | 'too-large';
@@ -21,8 +21,7 @@ const isWholeNumber = (text: string) =>
 
 /** Lower case, with ASCII digits and marks, and one space for anything that can only group. */
 const standardise = (text: string) =>
-  toAsciiDigits(text)
-    .replace(DIRECTION_MARKS, '')
+  plainText(text)
     .replace(/[\uff01-\uffe6]/g, (wide) => wide.normalize('NFKC'))
     .replace(/٫/g, '.')
     .replace(/،/g, ',')

@@ -1,4 +1,4 @@
-import { DIRECTION_MARKS, tidy, toAsciiDigits } from './text';
+import { plainText, tidy } from './text';
 
 // Accents, Hebrew and Arabic pointing, nuktas and emoji style selectors. Indic and Thai vowel signs are
 // combining marks too, but they spell the word, so they stay.
@@ -36,8 +36,7 @@ const toHiragana = (katakana: string) => String.fromCharCode(katakana.charCodeAt
 export function fold(text: string): string {
   if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
   // The trip through upper case joins ß with ss and ı with i.
-  return toAsciiDigits(text.normalize('NFKD').replace(ACCENTS, '').toLowerCase().toUpperCase().toLowerCase())
-    .replace(DIRECTION_MARKS, '')
+  return plainText(text.normalize('NFKD').replace(ACCENTS, '').toLowerCase().toUpperCase().toLowerCase())
     .replace(KATAKANA, toHiragana)
     .replace(WITH_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter);
 }

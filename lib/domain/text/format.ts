@@ -2,7 +2,7 @@ import { currencyOf, minorPerUnit } from '@/lib/domain/money/currencies';
 import type { Instant } from '@/lib/domain/records/records';
 import { remembered } from '@/lib/domain/records/remembered';
 import { type Day, dayOf, noonOf } from '@/lib/domain/time/calendar';
-import { DIRECTION_MARKS, isolated, toAsciiDigits } from './text';
+import { isolated, plainText, toAsciiDigits } from './text';
 
 const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
 const DATE_STYLES = {
@@ -93,9 +93,8 @@ export function createFormat(
     day,
     /** The sign that this locale prints for a currency, such as "US$". */
     symbol: remembered((currency: string) =>
-      toAsciiDigits(money(0, currency))
+      plainText(money(0, currency))
         .replace(/0(.00)?/, '')
-        .replace(DIRECTION_MARKS, '')
         .trim(),
     ),
     /** Grouped, with no symbol, and with decimals only where there are any. */

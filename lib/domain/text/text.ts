@@ -1,4 +1,4 @@
-export const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 const RIGHT_TO_LEFT =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
@@ -19,6 +19,9 @@ function digitValue(digit: string): string {
 }
 
 export const toAsciiDigits = (text: string) => text.replace(OTHER_DIGITS, digitValue);
+
+/** With ASCII digits, and without the invisible marks that set its direction. */
+export const plainText = (text: string) => toAsciiDigits(text).replace(DIRECTION_MARKS, '');
 
 export const codePointCount = (text: string) => text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '_').length;
 
